@@ -1,0 +1,76 @@
+import * as z from 'zod';
+import { triggerSchema } from '../intake/answers';
+
+export const exerciseIdSchema = z
+  .string()
+  .max(60)
+  .regex(/^[a-z][a-z0-9_]*$/, 'Expected lower-case letters, digits and underscores');
+
+/** A hash of the file's bytes and its extension, so a key never names stale bytes. */
+export const mediaKeySchema = z.string().regex(/^[0-9a-f]{32}\.(mp4|jpg)$/, 'Expected a media key');
+
+export const positionSchema = z.enum([
+  'standing',
+  'sitting',
+  'half_kneeling',
+  'all_fours',
+  'face_down',
+  'side_lying',
+  'on_back',
+]);
+export type BodyPosition = z.infer<typeof positionSchema>;
+
+const sentence = z.string().trim().min(1).max(240);
+
+export const exerciseSchema = z.object({
+  id: exerciseIdSchema,
+  title: z.string().trim().min(1).max(40),
+  region: z.enum(['low_back', 'neck', 'general']),
+  easierVariantId: exerciseIdSchema.nullable(),
+  position: positionSchema,
+  needs: z.array(z.enum(['chair', 'wall'])).max(2),
+  /** `each`: all on the left, then all on the right. `alternating`: left, right, left… */
+  sides: z.enum(['none', 'each', 'alternating']),
+  /** For each side. Null for one continuous stretch of `holdSeconds`. */
+  reps: z.int().min(1).max(30).nullable(),
+  holdSeconds: z.int().min(1).max(300).nullable(),
+  /** The moving part of one repetition: half on the way in, half on the way out. */
+  moveSeconds: z.number().min(0).max(20),
+  /** The exercise's whole share of a session: getting ready, the dose and any rest. */
+  durationSeconds: z.int().min(20).max(300),
+  steps: z.array(sentence).min(1).max(6),
+  cue: z.string().trim().min(1).max(60),
+  mistake: sentence,
+  fix: sentence,
+  helps: sentence,
+  /** The triggers that this movement may provoke. */
+  goGently: z.array(triggerSchema).max(4),
+  videoKey: mediaKeySchema,
+  mistakeVideoKey: mediaKeySchema,
+  thumbnailKey: mediaKeySchema,
+});
+export type Exercise = z.infer<typeof exerciseSchema>;
+export type ExerciseLibrary = Record<string, Exercise>;
+
+/** Validated content has no dangling id, so a miss is a bug. */
+export function exerciseIn(library: ExerciseLibrary, id: string): Exercise {
+  const exercise = library[id];
+  if (!exercise) throw new Error('The content names an exercise that it does not hold');
+  return exercise;
+}
+
+/** One step down the chain. An exercise with no easier variant stays. */
+export function easedId(library: ExerciseLibrary, id: string): string {
+  return exerciseIn(library, id).easierVariantId ?? id;
+}
+
+/** The exercises, and everything that "It hurts" can lead to from them, each once and in order. */
+export function withVariants(library: ExerciseLibrary, ids: readonly string[]): Exercise[] {
+  const reached = new Set(ids);
+  for (const id of reached) reached.add(easedId(library, id));
+  return [...reached].map((id) => exerciseIn(library, id));
+}
+
+export function totalSeconds(library: ExerciseLibrary, ids: readonly string[]): number {
+  return ids.reduce((sum, id) => sum + exerciseIn(library, id).durationSeconds, 0);
+}
