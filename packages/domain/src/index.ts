@@ -10,6 +10,7 @@ export * from './content/exercise';
 export * from './intake/answers';
 export * from './intake/labels';
 export * from './intake/screening';
+export * from './plan/clips';
 export * from './plan/generate';
 export * from './plan/standing';
 export * from './plan/tips';
