@@ -1,0 +1,20 @@
+title: Head lift on all fours
+region: neck
+easierVariantId: half_look_down
+position: all_fours
+needs: []
+sides: none
+reps: 6
+holdSeconds: 3
+moveSeconds: 4
+durationSeconds: 60
+steps:
+  - Start on hands and knees, looking at the floor.
+  - Let your head nod down a little.
+  - Raise it until it is level with your back, and hold.
+cue: Lift your head level, eyes down
+mistake: Leading with the chin and looking forward.
+fix: Keep your eyes on the floor and lift from the back of your head.
+helps: Strengthens the muscles that tire when you look down for long.
+goGently: [bending, morning_stiffness]
+source: null # Model-drafted, and not checked against a source.

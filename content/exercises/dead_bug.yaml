@@ -1,0 +1,23 @@
+title: Dead bug
+region: low_back
+easierVariantId: heel_slide
+position: on_back
+needs: []
+sides: alternating
+reps: 5
+holdSeconds: 2
+moveSeconds: 4
+durationSeconds: 75
+steps:
+  - Lie on your back with your arms up and your knees above your hips.
+  - Firm your belly, then lower one arm and the opposite leg.
+  - Bring them back and change sides.
+cue: Opposite arm and leg, back still
+mistake: The lower back arches as the leg goes down.
+fix: Lower the leg only as far as your back can stay still.
+helps: Teaches the trunk to stay steady while your arms and legs move.
+goGently: []
+source:
+  covers: movement
+  links:
+    - https://paperzz.com/doc/8505868/core-exercises

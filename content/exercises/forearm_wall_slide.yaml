@@ -1,0 +1,20 @@
+title: Forearm wall slide
+region: neck
+easierVariantId: floor_arm_sweep
+position: standing
+needs: [wall]
+sides: none
+reps: 9
+holdSeconds: null
+moveSeconds: 5
+durationSeconds: 60
+steps:
+  - Face a wall and rest your forearms on it, elbows at chest height.
+  - Slide them up in a narrow V.
+  - Slide them down again, with your neck long.
+cue: Slide up, neck long
+mistake: Shrugging and poking the chin.
+fix: Keep your head back and leave space under your ears.
+helps: Helps you reach up without straining your neck.
+goGently: []
+source: null # Model-drafted, and not checked against a source.

@@ -1,0 +1,20 @@
+title: Half look down
+region: neck
+easierVariantId: null
+position: sitting
+needs: [chair]
+sides: none
+reps: 7
+holdSeconds: 2
+moveSeconds: 4
+durationSeconds: 60
+steps:
+  - Sit tall and look straight ahead.
+  - Nod your head halfway down, keeping your chest lifted.
+  - Pause, then come back to level.
+cue: Nod halfway, chest lifted
+mistake: Slumping the whole upper back.
+fix: Stay tall, and move only your head.
+helps: Makes looking down at a book or a phone feel easier.
+goGently: []
+source: null # Model-drafted, and not checked against a source.

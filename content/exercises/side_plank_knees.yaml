@@ -1,0 +1,24 @@
+title: Side plank on knees
+region: low_back
+easierVariantId: wall_side_lean
+position: side_lying
+needs: []
+sides: each
+reps: 3
+holdSeconds: 8
+moveSeconds: 4
+durationSeconds: 90
+steps:
+  - Lie on your side with your knees bent and your elbow under your shoulder.
+  - Lift your hips until shoulder, hip and knee line up.
+  - Hold and keep breathing, then lower slowly.
+cue: Lift your hips up and forward
+mistake: The hips stay low and folded back.
+fix: Press your hips up and forward, into line with your shoulder and knee.
+helps: Builds the sides of your trunk with less weight to lift.
+goGently: []
+source:
+  covers: movement
+  links:
+    - https://chicagochirosports.com/2013/01/mcgill-big-four-exercises/
+    - https://paperzz.com/doc/8505868/core-exercises

@@ -1,0 +1,23 @@
+title: Side tilt
+region: neck
+easierVariantId: shoulder_rolls
+position: sitting
+needs: [chair]
+sides: alternating
+reps: 4
+holdSeconds: 5
+moveSeconds: 4
+durationSeconds: 90
+steps:
+  - Sit tall and let your shoulders drop.
+  - Tilt one ear toward its shoulder, still facing forward.
+  - Hold, come back to the middle, then tilt the other way.
+cue: Ear toward shoulder, shoulders low
+mistake: Raising the shoulder to the ear.
+fix: Keep both shoulders heavy, and tilt only as far as is easy.
+helps: Loosens the sides of the neck.
+goGently: []
+source:
+  covers: movement
+  links:
+    - https://www.scribd.com/document/486735418/4-neck-pain-pdf
