@@ -13,6 +13,8 @@ export const entitlementSchema = z.object({
   product: productSchema.nullable(),
   expiresAt: instantSchema.nullable(),
   cohortEarly: z.boolean(),
+  /** True when the store expects to renew at `expiresAt`. It never opens access by itself. */
+  willRenew: z.boolean().optional(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 

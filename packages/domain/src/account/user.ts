@@ -22,3 +22,10 @@ export const accountSchema = z.object({
   timezone: z.string(),
 });
 export type Account = z.infer<typeof accountSchema>;
+
+/** `PATCH /account`. A role is never among the settings: only the back office gives one. */
+export const accountSettingsSchema = z
+  .strictObject({ reminderEnabled: z.boolean(), reminderSlot: reminderSlotSchema })
+  .partial()
+  .refine((settings) => Object.keys(settings).length > 0, 'Name a setting to change');
+export type AccountSettings = z.infer<typeof accountSettingsSchema>;

@@ -1,0 +1,28 @@
+import * as z from 'zod';
+import { entitlementStatusSchema, productSchema } from './entitlement';
+
+export const EARLY_COHORT_SEATS = 50;
+
+/** `POST /entitlements/record`: what the phone's BillingService says. Any date in it is dropped. */
+export const purchaseReportSchema = z.object({
+  /** The same through every renewal. A return after a lapse, or a change of plan, has a new one. */
+  purchaseId: z.string().regex(/^[\w.-]{1,200}$/, 'Expected at most 200 letters, digits, dots or dashes'),
+  product: productSchema,
+  status: entitlementStatusSchema.exclude(['none']),
+  /** 0 during the trial. It tells a renewal from a replay. */
+  paidPeriods: z.int().min(0).max(12_000).default(0),
+});
+export type PurchaseReport = z.infer<typeof purchaseReportSchema>;
+
+/** `GET /entitlements/offer`: what this member may buy now. The store knows the prices. */
+export const offerSchema = z.object({ products: z.array(productSchema), withTrial: z.boolean() });
+export type Offer = z.infer<typeof offerSchema>;
+
+export const PURCHASE_REFUSALS = {
+  cohort_closed:
+    'The early price is no longer available. Nothing was started, so please check the standard price.',
+  trial_used: 'This account has already had its free trial. Nothing was started.',
+  receipt_required:
+    'Paid plans need a purchase confirmed by the store, and this version of the app is not connected to one. You were not charged.',
+} as const;
+export type PurchaseRefusal = keyof typeof PURCHASE_REFUSALS;
