@@ -9,6 +9,7 @@ export * from './api/common';
 export * from './api/media';
 export * from './api/program';
 export * from './calendar';
+export * from './consult';
 export * from './content/catalog';
 export * from './content/dose';
 export * from './content/exercise';
