@@ -1,0 +1,58 @@
+import { createHmac } from 'node:crypto';
+import rateLimit from '@fastify/rate-limit';
+import websocket from '@fastify/websocket';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Clock } from './clock';
+import type { Config } from './config';
+import type { Routes } from './context';
+import type { Store } from './db/database';
+import { storedSecret } from './db/secret';
+import { ACCOUNTS_AN_ADDRESS, BODY_LIMIT_BYTES, limitRate } from './http/limits';
+import { loggerOptions, logReply, type LogStream } from './http/logging';
+import { replyWithProblem } from './http/problems';
+import { notFound } from './http/refusal';
+import * as modules from './modules';
+import { requireSignIn } from './modules/auth/guard';
+
+export interface AppParts {
+  config: Config;
+  store: Store;
+  clock: Clock;
+  logStream?: LogStream;
+}
+
+/** Builds the app without listening. Whoever opened the store closes it. */
+export async function buildApp({ config, store, clock, logStream }: AppParts): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: loggerOptions(config, logStream),
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 30_000,
+    // Loading the content on a first start takes longer than Fastify allows a plugin.
+    pluginTimeout: 0,
+    frameworkErrors: replyWithProblem,
+  });
+  const secret = config.SERVER_SECRET ?? (await storedSecret(store.db));
+
+  app.decorate('config', config);
+  app.decorate('clock', clock);
+  app.decorate('db', store.db);
+  app.decorate('subscribe', store.listen);
+  app.decorate('keyFor', (purpose) => createHmac('sha256', secret).update(purpose).digest());
+  app.decorateRequest('caller');
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithProblem);
+  app.setNotFoundHandler(() => Promise.reject(notFound()));
+
+  await app.register(rateLimit, { global: false });
+  await app.register(websocket, { options: { maxPayload: BODY_LIMIT_BYTES } });
+  app.addHook('onRequest', limitRate(app, config.REQUESTS_PER_MINUTE * ACCOUNTS_AN_ADDRESS));
+  app.addHook('onRequest', requireSignIn(app));
+  app.addHook('onResponse', logReply);
+
+  for (const routes of Object.values<Routes>(modules)) await app.register(routes);
+  return app;
+}

@@ -1,0 +1,37 @@
+import { TIME_ZONE_HEADER } from '@back-and-neck/domain';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { isTimeZone } from '../../clock';
+import { limitRate, type Guard } from '../../http/limits';
+import { Refusal, signedOut } from '../../http/refusal';
+import { prepareFindCaller, saveTimeZone } from './queries';
+
+export function bearerToken(request: FastifyRequest): string {
+  const token = /^Bearer ([\w-]{1,100})$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw signedOut();
+  return token;
+}
+
+/** Every route needs sign-in unless its config says `public`. */
+export function requireSignIn(app: FastifyInstance): Guard {
+  const findCaller = prepareFindCaller(app.db);
+  const limitAccount = limitRate(app, app.config.REQUESTS_PER_MINUTE, (request) => request.caller.id);
+
+  return async (request, reply) => {
+    const { config } = request.routeOptions;
+    if (request.is404 || config.public) return;
+
+    const caller = await findCaller(bearerToken(request), app.clock());
+    if (!caller) throw signedOut();
+    request.caller = caller;
+    await limitAccount(request, reply);
+    if (config.role && config.role !== caller.role) {
+      throw new Refusal(403, 'wrong_role', 'This is not open to your kind of account.');
+    }
+
+    const zone = request.headers[TIME_ZONE_HEADER];
+    if (typeof zone === 'string' && zone !== caller.timezone && isTimeZone(zone)) {
+      await saveTimeZone(app.db, caller.id, zone);
+      caller.timezone = zone;
+    }
+  };
+}
