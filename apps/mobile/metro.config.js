@@ -1,0 +1,10 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+  input: path.join(__dirname, 'src/global.css'),
+  configPath: path.join(__dirname, 'tailwind.config.js'),
+  typescriptEnvPath: path.join(__dirname, 'nativewind-env.d.ts'),
+  inlineRem: 16,
+});

@@ -1,0 +1,3 @@
+import '../global.css';
+
+export { AppShell as default } from '@/components/shell/AppShell';

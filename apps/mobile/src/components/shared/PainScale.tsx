@@ -1,0 +1,86 @@
+import Slider from '@react-native-community/slider';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Card, IconButton } from '@/components/ui';
+import { PALETTE } from '@/constants/tokens';
+import { describePain, WORST_PAIN } from './painWords';
+
+interface PainScaleProps {
+  /** Null until the member answers: no level is ever preselected. */
+  value: number | null;
+  onChange: (value: number) => void;
+}
+
+const KEY_STEPS: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  Home: -WORST_PAIN,
+  End: WORST_PAIN,
+};
+
+export function PainScale({ value, onChange }: PainScaleProps): ReactElement {
+  const { name, feeling, color } = describePain(value);
+  const spoken = value === null ? 'No answer yet' : `${value} out of ${WORST_PAIN}`;
+  const move = (step: number): void => onChange(Math.min(WORST_PAIN, Math.max(0, (value ?? 0) + step)));
+  // The slider has no keyboard support of its own in a browser.
+  const keyboard = {
+    tabIndex: 0,
+    onKeyDown: (event: KeyboardEvent): void => {
+      const step = KEY_STEPS[event.key];
+      if (!step) return;
+      event.preventDefault();
+      move(step);
+    },
+  };
+
+  return (
+    <Card>
+      <View accessible aria-live="polite" className="items-center pt-2">
+        <AppText variant="numeral" color={color}>
+          {value ?? '–'}
+        </AppText>
+        <AppText variant="section" className="text-center">
+          {name}
+        </AppText>
+        <AppText color="muted" className="min-h-[2.75rem] text-center">
+          {feeling}
+        </AppText>
+      </View>
+      <View className="flex-row items-center gap-2">
+        <IconButton label="Less pain" icon={Minus} outlined onPress={() => move(-1)} />
+        <View className="flex-1">
+          <Slider
+            aria-label="Pain level"
+            aria-valuemin={0}
+            aria-valuemax={WORST_PAIN}
+            aria-valuenow={value ?? 0}
+            aria-valuetext={spoken}
+            maximumValue={WORST_PAIN}
+            step={1}
+            tapToSeek
+            value={value ?? 0}
+            onValueChange={onChange}
+            onSlidingComplete={onChange}
+            minimumTrackTintColor={PALETTE[color]}
+            maximumTrackTintColor={PALETTE.outline}
+            thumbTintColor={PALETTE[color]}
+            {...(keyboard as object)}
+          />
+        </View>
+        <IconButton label="More pain" icon={Plus} outlined onPress={() => move(1)} />
+      </View>
+      <View className="flex-row justify-between gap-3">
+        <AppText variant="caption" color="muted" className="shrink">
+          0 · No pain
+        </AppText>
+        <AppText variant="caption" color="muted" className="shrink text-right">
+          10 · Worst possible
+        </AppText>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,8 @@
+import { useClockTurning } from '@/lib/hooks/clock';
+import { useProgram } from '@/lib/query/useProgram';
+
+/** Mounted while someone is signed in, and afresh for each user. One hook for each job. */
+export function BackgroundTasks(): null {
+  useClockTurning(useProgram().data?.entitlement.expiresAt ?? null);
+  return null;
+}

@@ -1,0 +1,33 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText, Glyph } from '@/components/ui';
+import { useOnline } from '@/lib/network/connection';
+
+/** The one offline banner. It takes the status bar's room, so the screens under it need none. */
+export function ConnectionFrame({ children }: { children: ReactNode }): ReactElement {
+  const online = useOnline();
+  const insets = useSafeAreaInsets();
+  const insetsBelow = useMemo(() => (online ? insets : { ...insets, top: 0 }), [online, insets]);
+  return (
+    <>
+      <View
+        role="status"
+        aria-live="polite"
+        style={{ paddingTop: online ? 0 : insets.top }}
+        className="bg-cream"
+      >
+        {!online && (
+          <View className="flex-row items-center justify-center gap-2 px-gutter py-1.5">
+            <Glyph icon={WifiOff} color="amber" size={16} />
+            <AppText variant="row" color="amber" className="shrink">
+              You’re offline
+            </AppText>
+          </View>
+        )}
+      </View>
+      <SafeAreaInsetsContext value={insetsBelow}>{children}</SafeAreaInsetsContext>
+    </>
+  );
+}

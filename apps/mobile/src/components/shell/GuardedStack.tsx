@@ -1,0 +1,40 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useAccountStore } from '@/lib/auth/account';
+import { useProgram } from '@/lib/query/useProgram';
+
+/** Who may see which route. Anyone on a closed route goes to the first open one, so order matters. */
+export function GuardedStack(): ReactElement {
+  const phase = useAccountStore((account) => account.phase);
+  const role = useAccountStore((account) =>
+    account.phase === 'signedIn' ? account.credentials?.role : null,
+  );
+  const isNewcomer = useProgram().data?.latestIntake === null;
+  const reducedMotion = useReducedMotion();
+
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}>
+      <Stack.Protected guard={role === 'member' && !isNewcomer}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="paywall" />
+        <Stack.Screen name="session" />
+      </Stack.Protected>
+      <Stack.Protected guard={role === 'member'}>
+        <Stack.Screen name="intake" options={{ gestureEnabled: false }} />
+      </Stack.Protected>
+      <Stack.Protected guard={role === 'physio'}>
+        <Stack.Screen name="schedule" />
+      </Stack.Protected>
+      <Stack.Protected guard={phase === 'signedIn'}>
+        <Stack.Screen name="call/[roomId]" />
+      </Stack.Protected>
+      <Stack.Protected guard={phase === 'welcome'}>
+        <Stack.Screen name="welcome" />
+      </Stack.Protected>
+      <Stack.Protected guard={phase === 'signIn'}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

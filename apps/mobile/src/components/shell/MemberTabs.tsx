@@ -1,0 +1,58 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Sun from 'lucide-react-native/icons/sun';
+import User from 'lucide-react-native/icons/user';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactElement } from 'react';
+import { Pressable, Text, View } from 'react-native';
+import { Glyph } from '@/components/ui';
+
+const MEMBER_TABS = [
+  { name: 'index', label: 'Today', icon: Sun },
+  { name: 'plan', label: 'Plan', icon: CalendarDays },
+  { name: 'progress', label: 'Progress', icon: ChartColumn },
+  { name: 'consult', label: 'Consult', icon: Video },
+  { name: 'profile', label: 'Profile', icon: User },
+];
+
+function MemberTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  return (
+    <View
+      role="navigation"
+      style={{ paddingBottom: Math.max(0, insets.bottom - 12) }}
+      className="border-t border-line/60 bg-white"
+    >
+      <View role="tablist" className="h-tabs flex-row">
+        {MEMBER_TABS.map(({ name, label, icon }) => {
+          const selected = state.routes[state.index]?.name === name;
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={selected}
+              onPress={() => navigation.navigate(name)}
+              className="flex-1 items-center justify-center gap-1 active:opacity-60"
+            >
+              <View className={`rounded-full px-4 py-1 ${selected ? 'bg-sky' : 'bg-transparent'}`}>
+                <Glyph icon={icon} color={selected ? 'navy' : 'muted'} size={22} />
+              </View>
+              {/* Five labels share one row, so they keep their size, as the platforms' own tab bars do. */}
+              <Text
+                maxFontSizeMultiplier={1.2}
+                className={`text-[12px] ${selected ? 'font-bold text-navy' : 'font-medium text-muted'}`}
+              >
+                {label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function MemberTabs(): ReactElement {
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <MemberTabBar {...props} />} />;
+}

@@ -1,0 +1,64 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+import { PALETTE } from '@/constants/tokens';
+import { AppText } from './AppText';
+import { Glyph } from './Glyph';
+import { GradientFill } from './GradientFill';
+
+const LOOKS = {
+  primary: { box: 'border-0 bg-navy', color: 'white' },
+  success: { box: 'border-0 bg-leaf', color: 'white' },
+  secondary: { box: 'border border-outline bg-white', color: 'navy' },
+  danger: { box: 'border-2 border-red bg-white', color: 'red' },
+  quiet: { box: 'border-0 bg-transparent', color: 'navy' },
+} as const;
+const DISABLED_LOOK = { box: 'border-0 bg-line', color: 'muted' } as const;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  /** The name for screen readers, where the label alone is unclear. It should hold the label. */
+  spokenLabel?: string;
+  variant?: keyof typeof LOOKS;
+  icon?: LucideIcon;
+  large?: boolean;
+  disabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  spokenLabel,
+  variant = 'primary',
+  icon,
+  large,
+  disabled,
+  busy,
+  className = '',
+}: ButtonProps): ReactElement {
+  const { box, color } = disabled ? DISABLED_LOOK : LOOKS[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={spokenLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={busy ? undefined : () => onPress()}
+      className={`flex-row items-center justify-center gap-2 overflow-hidden rounded-button px-4 py-2 active:opacity-75 ${large ? 'min-h-16' : 'min-h-12'} ${box} ${className}`}
+    >
+      {variant === 'primary' && !disabled && <GradientFill kind="button" />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={PALETTE[color]} />
+      ) : (
+        icon && <Glyph icon={icon} color={color} />
+      )}
+      <AppText variant={large ? 'section' : 'label'} color={color} className="relative shrink text-center">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

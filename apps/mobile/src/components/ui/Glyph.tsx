@@ -1,0 +1,19 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { PALETTE, type ColorName } from '@/constants/tokens';
+
+interface GlyphProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+}
+
+/** An icon that only decorates: the words beside it carry the meaning. */
+export function Glyph({ icon: Icon, color = 'navy', size = 20 }: GlyphProps): ReactElement {
+  return (
+    <View aria-hidden>
+      <Icon color={PALETTE[color]} size={size} />
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GRADIENT_STOPS } from '@/constants/tokens';
+
+/** Paints its parent, which must hide its overflow. */
+export function GradientFill({ kind }: { kind: keyof typeof GRADIENT_STOPS }): ReactElement {
+  return (
+    <LinearGradient
+      colors={GRADIENT_STOPS[kind]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

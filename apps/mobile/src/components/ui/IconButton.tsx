@@ -1,0 +1,26 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import type { ColorName } from '@/constants/tokens';
+import { Glyph } from './Glyph';
+
+interface IconButtonProps {
+  label: string;
+  icon: LucideIcon;
+  onPress: () => void;
+  color?: ColorName;
+  outlined?: boolean;
+}
+
+export function IconButton({ label, icon, onPress, color, outlined }: IconButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      className={`items-center justify-center rounded-button active:opacity-60 ${outlined ? 'h-12 w-12 border border-outline bg-white' : 'h-target w-target'}`}
+    >
+      <Glyph icon={icon} color={color} size={22} />
+    </Pressable>
+  );
+}

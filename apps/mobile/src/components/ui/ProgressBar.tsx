@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Bar } from 'react-native-progress';
+import { useReducedMotion } from 'react-native-reanimated';
+import { PALETTE } from '@/constants/tokens';
+
+interface ProgressBarProps {
+  label: string;
+  value: number;
+  max: number;
+  onNavy?: boolean;
+}
+
+export function ProgressBar({ label, value, max, onNavy }: ProgressBarProps): ReactElement {
+  const reducedMotion = useReducedMotion();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={max}
+      aria-valuenow={value}
+    >
+      <Bar
+        progress={value / max}
+        width={null}
+        height={6}
+        borderWidth={0}
+        animated={!reducedMotion}
+        color={onNavy ? PALETTE.spring : PALETTE.leaf}
+        unfilledColor={onNavy ? `${PALETTE.white}33` : PALETTE.line}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from './AppText';
+import { ScrollArea } from './ScrollArea';
+
+interface ScreenProps {
+  /** Shown in the white header, between `leading` and `trailing`. */
+  title?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** A GradientHeader in place of the white one. It scrolls, so that large text leaves room for the rest. */
+  hero?: ReactNode;
+  /** Pinned to the bottom, clear of the home bar. */
+  footer?: ReactNode;
+  white?: boolean;
+  /** False when the content is a list that scrolls itself. It then has no padding. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  leading,
+  trailing,
+  hero,
+  footer,
+  white,
+  scrolls = true,
+  children,
+}: ScreenProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View role="main" className={`flex-1 ${white ? 'bg-white' : 'bg-page'}`}>
+      {!hero && <View style={{ height: top }} className="bg-white" />}
+      {!!title && (
+        <View className="min-h-14 flex-row items-center gap-2 border-b border-line/60 bg-white px-gutter">
+          {leading}
+          <AppText variant="title" heading={1} className="flex-1">
+            {title}
+          </AppText>
+          {trailing}
+        </View>
+      )}
+      {scrolls ? (
+        <ScrollArea>
+          {hero}
+          <View className="grow gap-3 p-gutter">{children}</View>
+        </ScrollArea>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+      {footer && (
+        <View style={{ paddingBottom: bottom }} className="border-t border-line/60 bg-white">
+          <View className="gap-2 p-gutter">{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from './AppText';
+import { Checkable } from './Checkable';
+import { Glyph } from './Glyph';
+
+interface SegmentedChoiceProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+/** A few short radios side by side. */
+export function SegmentedChoice<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedChoiceProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {options.map((option) => {
+        const checked = option.value === value;
+        return (
+          <Checkable
+            key={option.label}
+            role="radio"
+            label={option.label}
+            checked={checked}
+            onPress={() => onChange(option.value)}
+            className={`min-h-target grow basis-[6rem] flex-row items-center justify-center gap-1.5 rounded-button border px-2 py-1.5 ${checked ? 'border-navy bg-navy' : 'border-outline bg-white'}`}
+          >
+            {checked && <Glyph icon={Check} color="white" size={16} />}
+            <AppText variant="label" color={checked ? 'white' : 'navy'} className="shrink text-center">
+              {option.label}
+            </AppText>
+          </Checkable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { PALETTE } from '@/constants/tokens';
+import { AppText } from './AppText';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  error?: string;
+}
+
+export function TextField({ label, error, ...input }: TextFieldProps): ReactElement {
+  return (
+    <View className="gap-1.5">
+      <AppText variant="row">{label}</AppText>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={PALETTE.muted}
+        className={`min-h-12 rounded-button border bg-white px-3 text-[1rem] text-ink ${error ? 'border-red' : 'border-outline'}`}
+        {...input}
+      />
+      {!!error && (
+        <AppText role="alert" variant="small" color="red">
+          {error}
+        </AppText>
+      )}
+    </View>
+  );
+}

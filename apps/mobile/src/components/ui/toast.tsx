@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { AppText } from './AppText';
+
+const TOAST_LOOK: ToastConfig = {
+  // A hidden toast only slides off the screen, so its words are removed too.
+  message: ({ text1, isVisible }) =>
+    isVisible && (
+      <View className="mx-gutter rounded-md bg-ink px-4 py-3 shadow-raised">
+        <AppText variant="label" color="white">
+          {text1}
+        </AppText>
+      </View>
+    ),
+};
+
+export function toast(text: string): void {
+  Toast.show({ type: 'message', text1: text, visibilityTime: 5000 });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export function ToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View role="status" pointerEvents="box-none" className="absolute inset-x-0 top-0">
+      <Toast config={TOAST_LOOK} topOffset={top + 12} />
+    </View>
+  );
+}

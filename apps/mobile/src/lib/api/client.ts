@@ -1,0 +1,56 @@
+import { problemSchema, TIME_ZONE_HEADER } from '@back-and-neck/domain';
+import { create, isAxiosError } from 'axios';
+import type * as z from 'zod';
+import { expireSignIn, useAccountStore } from '@/lib/auth/account';
+import { SERVER_ORIGIN } from './address';
+import { ApiProblem, GENERAL_FAILURE } from './problem';
+
+export const http = create({ baseURL: SERVER_ORIGIN, timeout: 15_000 });
+
+interface CallOptions<Reply> {
+  body?: unknown;
+  /** Checks the reply. Without it the call gives nothing back. */
+  reply?: z.ZodType<Reply>;
+  /** Fails as a 401, unsent, unless this user is the one signed in. For work that outlives a screen. */
+  asUser?: string;
+  signal?: AbortSignal;
+}
+
+function problemFrom(error: unknown): ApiProblem {
+  const response = isAxiosError(error) ? error.response : undefined;
+  if (!response) return new ApiProblem(null, 'offline', 'Needs a connection. Check yours and try again.');
+  const { code, message } = problemSchema.safeParse(response.data).data ?? {
+    code: 'unknown',
+    message: GENERAL_FAILURE,
+  };
+  return new ApiProblem(response.status, code, message);
+}
+
+/** Calls our server as the signed-in user. It throws only ApiProblem. */
+export async function callApi<Reply = void>(
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
+  url: string,
+  { body, reply, asUser, signal }: CallOptions<Reply> = {},
+): Promise<Reply> {
+  const { credentials } = useAccountStore.getState();
+  if (asUser && asUser !== credentials?.userId)
+    throw new ApiProblem(401, 'signed_out', 'Please sign in again.');
+  const headers = {
+    [TIME_ZONE_HEADER]: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    ...(credentials && { authorization: `Bearer ${credentials.token}` }),
+    // Axios would call an empty body a form.
+    ...(body === undefined && { 'content-type': false }),
+  };
+  const response = await http
+    .request({ method, url, data: body, headers, signal })
+    .catch((error: unknown) => {
+      const problem = problemFrom(error);
+      if (problem.status === 401 && credentials) expireSignIn(credentials.token);
+      throw problem;
+    });
+  if (!reply) return undefined as Reply;
+  const parsed = reply.safeParse(response.data);
+  // A Wi-Fi sign-in page answers 200 too, so a strange reply counts as none.
+  if (!parsed.success) throw new ApiProblem(null, 'bad_reply', GENERAL_FAILURE);
+  return parsed.data;
+}

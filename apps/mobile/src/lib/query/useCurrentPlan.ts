@@ -1,0 +1,51 @@
+import {
+  hasAccess,
+  planStanding,
+  stopAdviceFor,
+  type LocalDate,
+  type MemberPlan,
+  type PlanContent,
+  type PlanStanding,
+  type Program,
+  type StopAdvice,
+} from '@back-and-neck/domain';
+import { useMemo } from 'react';
+import { useClock } from '@/lib/hooks/clock';
+import { usePlanContent, useProgram, type Loadable } from './useProgram';
+
+export interface PlanView {
+  program: Program;
+  plan: MemberPlan;
+  content: PlanContent;
+  standing: PlanStanding;
+  today: LocalDate;
+  /** The subscription is open. */
+  unlocked: boolean;
+  /** Set while a stopped intake holds Start and reminders. */
+  hold: StopAdvice | null;
+}
+
+export function holdOf({ latestIntake }: Program): StopAdvice | null {
+  return latestIntake && stopAdviceFor(latestIntake.answers);
+}
+
+/** `data` is null for an account that has no plan. */
+export function useCurrentPlan(): Loadable<PlanView | null> {
+  const programQuery = useProgram();
+  const program = programQuery.data;
+  const plan = program?.plans[0];
+  const contentQuery = usePlanContent(plan?.id);
+  const content = contentQuery.data;
+  const { now, today } = useClock();
+  const unlocked = !!program && hasAccess(program.entitlement, now);
+
+  const data = useMemo(() => {
+    if (!program) return undefined;
+    if (!plan) return null;
+    if (!content) return undefined;
+    const standing = planStanding(plan, program.logs, today);
+    return { program, plan, content, standing, today, unlocked, hold: holdOf(program) };
+  }, [program, plan, content, today, unlocked]);
+
+  return { ...(plan ? contentQuery : programQuery), data };
+}
