@@ -60,12 +60,23 @@ CREATE TABLE "media" (
 	"bytes" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "cohorts" (
+	"product" "product" PRIMARY KEY NOT NULL,
+	"seats_taken" smallint NOT NULL,
+	CONSTRAINT "seats_never_oversold" CHECK (seats_taken <= 50)
+);
+--> statement-breakpoint
 CREATE TABLE "entitlements" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"status" "entitlement_status" NOT NULL,
 	"product" "product",
 	"expires_at" timestamp(3) with time zone,
-	"cohort_early" boolean DEFAULT false NOT NULL
+	"cohort_early" boolean DEFAULT false NOT NULL,
+	"will_renew" boolean DEFAULT false NOT NULL,
+	"purchase_ids" text[] DEFAULT '{}' NOT NULL,
+	"billed_from" timestamp(3) with time zone,
+	"had_seat" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "access_has_an_end" CHECK (status = 'none' or expires_at is not null)
 );
 --> statement-breakpoint
 CREATE TABLE "intakes" (
