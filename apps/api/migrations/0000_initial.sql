@@ -1,4 +1,3 @@
-CREATE TYPE "public"."booking_status" AS ENUM('booked', 'in_call', 'completed', 'cancelled', 'no_show');--> statement-breakpoint
 CREATE TYPE "public"."entitlement_status" AS ENUM('none', 'trial', 'active', 'grace', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."product" AS ENUM('monthly_early', 'monthly_standard', 'annual');--> statement-breakpoint
 CREATE TYPE "public"."pain_duration" AS ENUM('lt6w', '6to12w', 'gt12w');--> statement-breakpoint
@@ -31,12 +30,17 @@ CREATE TABLE "sign_ins" (
 --> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"slot_id" uuid NOT NULL,
+	"slot_id" uuid,
 	"member_id" uuid NOT NULL,
-	"physio_id" uuid NOT NULL,
-	"status" "booking_status" DEFAULT 'booked' NOT NULL,
+	"physio_id" uuid,
+	"starts_at" timestamp(3) with time zone NOT NULL,
 	"room_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
+	"member_joined_at" timestamp(3) with time zone,
+	"physio_joined_at" timestamp(3) with time zone,
+	"cancelled_by" "role",
+	"marked_no_show_at" timestamp(3) with time zone,
+	CONSTRAINT "one_booking_a_slot" UNIQUE("slot_id"),
 	CONSTRAINT "bookings_roomId_unique" UNIQUE("room_id")
 );
 --> statement-breakpoint
@@ -161,9 +165,9 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "bookings" ADD CONSTRAINT "bookings_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "bookings" ADD CONSTRAINT "bookings_physio_id_users_id_fk" FOREIGN KEY ("physio_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_physio_id_users_id_fk" FOREIGN KEY ("physio_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slots" ADD CONSTRAINT "slots_physio_id_users_id_fk" FOREIGN KEY ("physio_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "intakes" ADD CONSTRAINT "intakes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -177,8 +181,8 @@ ALTER TABLE "session_logs" ADD CONSTRAINT "log_of_a_plan_day" FOREIGN KEY ("plan
 CREATE INDEX "sign_in_attempts_expires_at_index" ON "sign_in_attempts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bookings_member_id_index" ON "bookings" USING btree ("member_id");--> statement-breakpoint
-CREATE INDEX "bookings_physio_id_index" ON "bookings" USING btree ("physio_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "one_booking_a_slot" ON "bookings" USING btree ("slot_id") WHERE status <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "bookings_physio_id_starts_at_index" ON "bookings" USING btree ("physio_id","starts_at");--> statement-breakpoint
+CREATE INDEX "slots_starts_at_index" ON "slots" USING btree ("starts_at");--> statement-breakpoint
 CREATE INDEX "intakes_user_id_arrival_index" ON "intakes" USING btree ("user_id","arrival");--> statement-breakpoint
 CREATE INDEX "plans_user_id_index" ON "plans" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_current_plan_a_member" ON "plans" USING btree ("user_id") WHERE replaced_on is null;--> statement-breakpoint

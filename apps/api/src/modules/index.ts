@@ -1,2 +1,5 @@
 // One line for each module. The app registers everything exported here.
 export { healthRoutes } from './health/routes';
+export { bookingRoutes } from './bookings/routes';
+export { slotRoutes } from './slots/routes';
+export { callRoutes } from './calls/routes';

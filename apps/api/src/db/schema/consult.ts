@@ -1,15 +1,7 @@
-import { sql } from 'drizzle-orm';
-import { index, pgEnum, pgTable, smallint, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { SLOT_MINUTES } from '@back-and-neck/domain';
+import { index, pgTable, smallint, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
-import { ofUser } from './users';
-
-export const bookingStatusEnum = pgEnum('booking_status', [
-  'booked',
-  'in_call',
-  'completed',
-  'cancelled',
-  'no_show',
-]);
+import { ofUser, roleEnum, users } from './users';
 
 export const slots = pgTable(
   'slots',
@@ -19,33 +11,32 @@ export const slots = pgTable(
       .notNull()
       .references(...ofUser),
     startsAt: instant().notNull(),
-    lengthMin: smallint().notNull().default(30),
+    lengthMin: smallint().notNull().default(SLOT_MINUTES),
   },
-  (table) => [unique('one_slot_a_start').on(table.physioId, table.startsAt)],
+  (table) => [unique('one_slot_a_start').on(table.physioId, table.startsAt), index().on(table.startsAt)],
 );
 
+/** No status is stored: `bookingStatusAt` derives it from these facts and the clock. */
 export const bookings = pgTable(
   'bookings',
   {
     id: uuid().primaryKey().defaultRandom(),
+    /** The slot that it holds. Cancelling lets go of it. */
     slotId: uuid()
-      .notNull()
-      .references(() => slots.id, { onDelete: 'cascade' }),
+      .unique('one_booking_a_slot')
+      .references(() => slots.id, { onDelete: 'set null' }),
     memberId: uuid()
       .notNull()
       .references(...ofUser),
-    physioId: uuid()
-      .notNull()
-      .references(...ofUser),
-    status: bookingStatusEnum().notNull().default('booked'),
+    /** Null once that account is deleted. The row stays, so that the member learns of it. */
+    physioId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    startsAt: instant().notNull(),
     roomId: uuid().notNull().unique().defaultRandom(),
     createdAt: instant().notNull(),
+    memberJoinedAt: instant(),
+    physioJoinedAt: instant(),
+    cancelledBy: roleEnum(),
+    markedNoShowAt: instant(),
   },
-  (table) => [
-    index().on(table.memberId),
-    index().on(table.physioId),
-    uniqueIndex('one_booking_a_slot')
-      .on(table.slotId)
-      .where(sql`status <> 'cancelled'`),
-  ],
+  (table) => [index().on(table.memberId), index().on(table.physioId, table.startsAt)],
 );

@@ -1,0 +1,6 @@
+import { CONSULT_REFUSALS, type ConsultRefusal } from '@back-and-neck/domain';
+import { Refusal } from '../../http/refusal';
+
+export function conflict(code: ConsultRefusal): Refusal {
+  return new Refusal(409, code, CONSULT_REFUSALS[code]);
+}
