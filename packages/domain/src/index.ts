@@ -13,6 +13,7 @@ export * from './consult';
 export * from './content/catalog';
 export * from './content/dose';
 export * from './content/exercise';
+export * from './content/validate';
 export * from './intake/answers';
 export * from './intake/labels';
 export * from './intake/screening';

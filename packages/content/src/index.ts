@@ -1,0 +1,5 @@
+export { readExerciseFiles, type ExerciseFile } from './exercise-files';
+export { ContentError, describeIssues } from './issues';
+export { loadContent, type LoadedContent } from './load';
+export type { MediaFile } from './media';
+export { writeReviewRecord } from './review';

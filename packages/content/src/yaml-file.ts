@@ -1,0 +1,71 @@
+import { CST, isMap, isNode, isScalar, LineCounter, parseDocument, Parser, type Document } from 'yaml';
+import type * as z from 'zod';
+import { readBytes } from './folder';
+import { ContentError, reject, type Place } from './issues';
+import { explainShapeIssue } from './shape-issues';
+
+const MAX_KILOBYTES = 100;
+const MAX_NESTING = 10;
+
+export interface YamlFile<Value> {
+  value: Value;
+  /** Where the value at `path` is written or, if it is absent, its nearest parent. */
+  placeOf: (path: readonly PropertyKey[]) => Place;
+}
+
+function readText(dir: string, file: string): string {
+  const text = new TextDecoder().decode(readBytes(dir, file, MAX_KILOBYTES));
+  const badLine = text.split('\n').findIndex((line) => /[\uFFFD\0]/.test(line));
+  if (badLine >= 0) reject(file, 'This is not UTF-8 text. Save the file as UTF-8', badLine + 1);
+  return text;
+}
+
+/** Runs on the parser's tokens, because building a document recurses as deep as the file nests. */
+function limitNesting(file: string, text: string): void {
+  const lines = new LineCounter();
+  for (const token of new Parser(lines.addNewLine).parse(text)) {
+    if (token.type !== 'document') continue;
+    CST.visit(token, (item, path) => {
+      if (path.length <= MAX_NESTING) return;
+      const { line } = lines.linePos((item.key ?? item.value ?? token).offset);
+      reject(file, `Values are nested over the limit of ${MAX_NESTING} levels`, line);
+    });
+  }
+}
+
+function offsetOf(document: Document, path: readonly PropertyKey[]): number {
+  if (path.length === 0) return 0;
+  const parentPath = path.slice(0, -1);
+  const parent = document.getIn(parentPath, true);
+  const node = isMap(parent)
+    ? parent.items.find(({ key }) => isScalar(key) && key.value === path.at(-1))?.key
+    : document.getIn(path, true);
+  return isNode(node) && node.range ? node.range[0] : offsetOf(document, parentPath);
+}
+
+function valueOf(file: string, document: Document): unknown {
+  try {
+    return document.toJS({ maxAliasCount: 0 });
+  } catch {
+    return reject(file, 'Aliases (*name) are not supported. Put quotes around text that starts with *');
+  }
+}
+
+export function readYamlFile<Value>(dir: string, file: string, schema: z.ZodType<Value>): YamlFile<Value> {
+  const text = readText(dir, file);
+  limitNesting(file, text);
+  const lines = new LineCounter();
+  const document = parseDocument(text, { lineCounter: lines, prettyErrors: false, logLevel: 'error' });
+  // Later syntax errors mostly follow from the first.
+  const [fault] = [...document.errors, ...document.warnings];
+  if (fault) reject(file, `Not valid YAML: ${fault.message}`, lines.linePos(fault.pos[0]).line);
+
+  const placeOf = (path: readonly PropertyKey[]): Place => ({
+    file,
+    line: lines.linePos(offsetOf(document, path)).line,
+  });
+  const parsed = schema.safeParse(valueOf(file, document), { reportInput: true });
+  if (parsed.success) return { value: parsed.data, placeOf };
+  const faults = parsed.error.issues.flatMap(explainShapeIssue);
+  throw new ContentError(faults.map(({ path, message }) => ({ ...placeOf(path), message })));
+}
