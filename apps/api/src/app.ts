@@ -11,7 +11,9 @@ import { storedSecret } from './db/secret';
 import { ACCOUNTS_AN_ADDRESS, BODY_LIMIT_BYTES, limitRate } from './http/limits';
 import { loggerOptions, logReply, type LogStream } from './http/logging';
 import { replyWithProblem } from './http/problems';
+import { protect } from './http/protect';
 import { notFound } from './http/refusal';
+import { serveWebApp } from './http/web-app';
 import * as modules from './modules';
 import { requireSignIn } from './modules/auth/guard';
 
@@ -27,6 +29,7 @@ export async function buildApp({ config, store, clock, logStream }: AppParts): P
   const app = Fastify({
     logger: loggerOptions(config, logStream),
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 30_000,
     // Loading the content on a first start takes longer than Fastify allows a plugin.
@@ -50,6 +53,8 @@ export async function buildApp({ config, store, clock, logStream }: AppParts): P
   await app.register(rateLimit, { global: false });
   await app.register(websocket, { options: { maxPayload: BODY_LIMIT_BYTES } });
   app.addHook('onRequest', limitRate(app, config.REQUESTS_PER_MINUTE * ACCOUNTS_AN_ADDRESS));
+  await protect(app);
+  await serveWebApp(app);
   app.addHook('onRequest', requireSignIn(app));
   app.addHook('onResponse', logReply);
 

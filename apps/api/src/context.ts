@@ -1,4 +1,5 @@
 import type { AccountRole } from '@back-and-neck/domain';
+import type {} from '@fastify/swagger';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Clock } from './clock';
 import type { Config } from './config';

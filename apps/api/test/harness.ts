@@ -65,7 +65,7 @@ async function signedIn(app: FastifyInstance, role: AccountRole, displayName?: s
     .insert(users)
     .values({
       id,
-      provider: 'local',
+      provider: 'google',
       subject: id,
       role,
       displayName,

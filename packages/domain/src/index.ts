@@ -5,6 +5,7 @@ export * from './access/record';
 export * from './access/shapes';
 export * from './account/reminders';
 export * from './account/user';
+export * from './api/auth';
 export * from './api/common';
 export * from './api/media';
 export * from './api/program';

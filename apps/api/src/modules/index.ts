@@ -3,3 +3,4 @@ export { healthRoutes } from './health/routes';
 export { bookingRoutes } from './bookings/routes';
 export { slotRoutes } from './slots/routes';
 export { callRoutes } from './calls/routes';
+export { authRoutes } from './auth/routes';

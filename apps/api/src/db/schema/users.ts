@@ -1,10 +1,10 @@
-import { reminderSlotSchema, roleSchema } from '@back-and-neck/domain';
+import { reminderSlotSchema, roleSchema, signInProviderSchema } from '@back-and-neck/domain';
 import { boolean, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 export const roleEnum = pgEnum('role', roleSchema.enum);
 export const reminderSlotEnum = pgEnum('reminder_slot', reminderSlotSchema.enum);
-export const providerEnum = pgEnum('provider', ['local', 'apple', 'google']);
+export const providerEnum = pgEnum('provider', signInProviderSchema.enum);
 
 export const users = pgTable(
   'users',

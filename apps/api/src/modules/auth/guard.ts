@@ -13,7 +13,7 @@ export function bearerToken(request: FastifyRequest): string {
 
 /** Every route needs sign-in unless its config says `public`. */
 export function requireSignIn(app: FastifyInstance): Guard {
-  const findCaller = prepareFindCaller(app.db);
+  const findCaller = prepareFindCaller(app.db, app.config.production);
   const limitAccount = limitRate(app, app.config.REQUESTS_PER_MINUTE, (request) => request.caller.id);
 
   return async (request, reply) => {

@@ -1,0 +1,21 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { readConfig } from './config';
+import { OperatorError } from './operator-error';
+import { serve } from './serve';
+
+const program = new Command('back-and-neck').description(
+  'A 28-day home movement program for back and neck pain',
+);
+
+program
+  .command('serve', { isDefault: true })
+  .description('run the server and the web app, set up by environment variables')
+  .action(() => serve(readConfig(process.env)));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  program.error(error.message);
+}

@@ -1,0 +1,31 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { expoExport } from './expo-export';
+import { buildIfStale } from './stale';
+
+const output = 'apps/mobile/dist';
+const sources = ['apps/mobile', 'packages/domain', 'scripts/build-web.ts'];
+
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf)$/;
+// The best quality takes ten times as long, for a few percent.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+function precompress(): void {
+  for (const name of readdirSync(output, { recursive: true, encoding: 'utf8' })) {
+    if (!COMPRESSIBLE.test(name)) continue;
+    const file = join(output, name);
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes, BROTLI));
+  }
+}
+
+export function buildWeb(): Promise<void> {
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  return buildIfStale({ output, sources, settings }, async () => {
+    console.error('Building the app for the web. The first time takes a minute or two…');
+    expoExport('--platform web --output-dir dist');
+    precompress();
+  });
+}
