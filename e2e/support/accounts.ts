@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { TIME_ZONE_HEADER, type IntakeAnswers, type Program } from '@back-and-neck/domain';
+import type { Page } from '@playwright/test';
+import { jsonOf, signInLocally } from '../../apps/api/test/sign-in';
+import type { TestServer } from './server';
+
+export type Account = Awaited<ReturnType<typeof signInByApi>>;
+
+const ANSWERS: IntakeAnswers = {
+  location: 'low_back',
+  intensity: 5,
+  duration: '6to12w',
+  triggers: ['sitting'],
+  redFlags: [false, false, false, false],
+  minutesPref: 10,
+};
+
+/** The real sign-in, without a browser. `call` throws on any refusal. */
+export async function signInByApi({ origin }: TestServer, name = 'member') {
+  const signedIn = await signInLocally(origin, name);
+  const call = <Reply>(method: string, path: string, body?: object) =>
+    jsonOf<Reply>(
+      fetch(origin + path, {
+        method,
+        body: JSON.stringify(body),
+        headers: {
+          authorization: `Bearer ${signedIn.token}`,
+          [TIME_ZONE_HEADER]: 'Europe/Berlin',
+          ...(body && { 'content-type': 'application/json' }),
+        },
+      }),
+    );
+  return { ...signedIn, call, program: () => call<Program>('GET', '/program') };
+}
+
+/** A member with a plan that starts today, and a trial unless `trial` is false. */
+export async function memberWithPlan(
+  server: TestServer,
+  { name = 'member', answers = {} as Partial<IntakeAnswers>, trial = true } = {},
+): Promise<Account> {
+  const member = await signInByApi(server, name);
+  await member.call('POST', '/intakes', { id: randomUUID(), answers: { ...ANSWERS, ...answers } });
+  if (trial) {
+    await member.call('POST', '/entitlements/record', {
+      purchaseId: randomUUID(),
+      product: 'monthly_early',
+      status: 'trial',
+    });
+  }
+  return member;
+}
+
+/** Opens the app as a phone does that signed in earlier. */
+export async function openAppAs(page: Page, { token, userId, role }: Account, path = '/'): Promise<void> {
+  const identity = { userId, role, disclaimerAcceptedAt: '2027-03-01T08:00:00.000Z' };
+  await page.goto('/health');
+  await page.evaluate(
+    (records) => {
+      for (const [key, data] of Object.entries(records))
+        localStorage.setItem(key, JSON.stringify({ version: 1, data }));
+    },
+    { 'device/identity': identity, 'device/session-token': token },
+  );
+  await page.goto(path);
+}
