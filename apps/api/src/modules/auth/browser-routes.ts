@@ -8,7 +8,7 @@ import { Refusal } from '../../http/refusal';
 import { answerAttempt, findAttempt, openAttempt, type Attempt } from './attempt-queries';
 import { RETURN_SCRIPT, sendExpiredPage, sendLocalSignInPage, sendReturnPage } from './pages';
 import type { Providers } from './providers';
-import { seal } from './tokens';
+import { seal } from './sealing';
 
 const authorizeSchema = z.object({
   provider: signInProviderSchema,

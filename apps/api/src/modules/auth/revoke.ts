@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { apple } from './providers';
 import { readRevocationToken } from './queries';
-import { unseal } from './tokens';
+import { unseal } from './sealing';
 
 /** Tells Apple that an account is about to be deleted. A failure is logged, and never stops the deletion. */
 export async function revokeSignIn(app: FastifyInstance, userId: string): Promise<void> {

@@ -6,7 +6,8 @@ import { Refusal } from '../../http/refusal';
 import { closeAttempt, findAttempt, spendCode } from './attempt-queries';
 import type { Providers } from './providers';
 import { enrol, startSignIn } from './queries';
-import { hashToken, unseal } from './tokens';
+import { unseal } from './sealing';
+import { hashToken } from './tokens';
 
 const refused = (): Refusal =>
   new Refusal(401, 'sign_in_refused', 'That sign-in did not work. Please try again.');
