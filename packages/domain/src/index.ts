@@ -12,6 +12,7 @@ export * from './api/program';
 export * from './calendar';
 export * from './consult';
 export * from './content/catalog';
+export * from './content/changes';
 export * from './content/dose';
 export * from './content/exercise';
 export * from './content/validate';

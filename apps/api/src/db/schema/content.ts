@@ -1,15 +1,21 @@
 import type { Catalog } from '@back-and-neck/domain';
-import { customType, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { customType, integer, json, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
 
-/** Never changed or deleted, since a plan keeps the version that it was made from. */
+export const publisherEnum = pgEnum('content_publisher', ['start_up', 'admin']);
+
+/** A version's catalog is never changed or deleted, since a plan keeps the one that it was made from. */
 export const contentVersions = pgTable('content_versions', {
   version: integer().primaryKey().generatedByDefaultAsIdentity(),
   hash: text().notNull(),
-  catalog: jsonb().$type<Catalog>().notNull(),
+  /** Not jsonb, which would reorder the fields. */
+  catalog: json().$type<Catalog>().notNull(),
   publishedAt: instant().notNull(),
+  publishedBy: publisherEnum().notNull(),
+  /** The state of the content folder when it last matched this version. */
+  folderStamp: text(),
 });
 
 export const media = pgTable('media', {

@@ -1,0 +1,25 @@
+import { ContentError, describeIssues, folderStamp, loadContent } from '@back-and-neck/content';
+import type { Routes } from '../../context';
+import { OperatorError } from '../../operator-error';
+import { publishContent } from './publish';
+import { latestVersion, saveFolderStamp } from './queries';
+
+/** Fills an empty database. Local mode also follows edits to the folder, until an admin publishes. */
+export const contentAtStartUp: Routes = async ({ db, config, clock, log }) => {
+  const latest = await latestVersion(db);
+  if (latest && (config.production || latest.publishedBy === 'admin')) return;
+  const stamp = folderStamp(config.CONTENT_DIR);
+  if (latest?.folderStamp === stamp) return;
+
+  try {
+    const content = loadContent(config.CONTENT_DIR);
+    if (content.warnings.length > 0) log.warn(`The content has warnings:\n${describeIssues(content.warnings)}`);
+    const { version } = await publishContent(db, content, 'start_up', clock());
+    await saveFolderStamp(db, version, stamp);
+  } catch (error) {
+    if (!(error instanceof ContentError)) throw error;
+    const rejection = `The content in ${config.CONTENT_DIR} was rejected`;
+    if (!latest) throw new OperatorError(`${rejection}:\n${error.message}`);
+    log.warn(`${rejection}, so version ${latest.version} stays in use:\n${error.message}`);
+  }
+};
