@@ -1,8 +1,10 @@
 import { useClockTurning } from '@/lib/hooks/clock';
+import { useIntakeRetries } from '@/lib/intake/delivery';
 import { useProgram } from '@/lib/query/useProgram';
 
 /** Mounted while someone is signed in, and afresh for each user. One hook for each job. */
 export function BackgroundTasks(): null {
   useClockTurning(useProgram().data?.entitlement.expiresAt ?? null);
+  useIntakeRetries();
   return null;
 }

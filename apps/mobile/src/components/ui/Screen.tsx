@@ -14,6 +14,8 @@ interface ScreenProps {
   /** Pinned to the bottom, clear of the home bar. */
   footer?: ReactNode;
   white?: boolean;
+  /** When it changes, the screen scrolls back to its top. */
+  page?: string;
   /** False when the content is a list that scrolls itself. It then has no padding. */
   scrolls?: boolean;
   children: ReactNode;
@@ -26,6 +28,7 @@ export function Screen({
   hero,
   footer,
   white,
+  page,
   scrolls = true,
   children,
 }: ScreenProps): ReactElement {
@@ -43,7 +46,7 @@ export function Screen({
         </View>
       )}
       {scrolls ? (
-        <ScrollArea>
+        <ScrollArea page={page}>
           {hero}
           <View className="grow gap-3 p-gutter">{children}</View>
         </ScrollArea>

@@ -14,11 +14,20 @@ interface SheetProps {
   visible?: boolean;
   /** Pinned under the part that scrolls. */
   footer?: ReactNode;
+  /** Takes the full height, so that it stays still when its content changes. */
+  tall?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet. The backdrop, Escape and Android's back button close it. */
-export function Sheet({ title, onClose, visible = true, footer, children }: SheetProps): ReactElement | null {
+export function Sheet({
+  title,
+  onClose,
+  visible = true,
+  footer,
+  tall,
+  children,
+}: SheetProps): ReactElement | null {
   const { top, bottom } = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
   if (!visible) return null;
@@ -41,7 +50,7 @@ export function Sheet({ title, onClose, visible = true, footer, children }: Shee
         <View
           onAccessibilityEscape={onClose}
           style={{ paddingBottom: bottom }}
-          className="mt-auto w-full max-w-column shrink self-center rounded-t-xl bg-white"
+          className={`mt-auto w-full max-w-column shrink self-center rounded-t-xl bg-white ${tall ? 'grow' : ''}`}
         >
           <View className="flex-row items-center gap-2 pl-gutter pr-1 pt-2">
             <AppText variant="title" heading={2} className="flex-1">

@@ -29,11 +29,11 @@ export function holdOf({ latestIntake }: Program): StopAdvice | null {
   return latestIntake && stopAdviceFor(latestIntake.answers);
 }
 
-/** `data` is null for an account that has no plan. */
-export function useCurrentPlan(): Loadable<PlanView | null> {
+/** `data` is null for an account that has no plan. `earlierPlanId` picks a replaced plan instead. */
+export function useCurrentPlan(earlierPlanId?: string): Loadable<PlanView | null> {
   const programQuery = useProgram();
   const program = programQuery.data;
-  const plan = program?.plans[0];
+  const plan = program?.plans.find(({ id }) => id === earlierPlanId) ?? program?.plans[0];
   const contentQuery = usePlanContent(plan?.id);
   const content = contentQuery.data;
   const { now, today } = useClock();

@@ -1,0 +1,70 @@
+import { describeDose, type Exercise } from '@back-and-neck/domain';
+import Feather from 'lucide-react-native/icons/feather';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Notice, SegmentedChoice, Sheet, Tag } from '@/components/ui';
+import { ExerciseClip } from './ExerciseClip';
+
+interface ExerciseSheetProps {
+  exercise: Exercise;
+  gently: boolean;
+  easier: Exercise | undefined;
+  onClose: () => void;
+}
+
+const SHEET_PAGES = [
+  { value: false, label: 'How to do it' },
+  { value: true, label: 'Common mistake' },
+];
+
+function NumberedSteps({ steps }: { steps: readonly string[] }): ReactElement {
+  return (
+    <View role="list" className="gap-2.5">
+      {steps.map((step, index) => (
+        <View key={step} role="listitem" className="flex-row items-start gap-2.5">
+          <View className="min-w-6 items-center rounded-full bg-sky px-1 py-0.5">
+            <AppText variant="row" color="navy">
+              {index + 1}
+            </AppText>
+          </View>
+          <AppText className="flex-1">{step}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function ExerciseSheet({ exercise, gently, easier, onClose }: ExerciseSheetProps): ReactElement {
+  const [showsMistake, setShowsMistake] = useState(false);
+  return (
+    <Sheet title={exercise.title} onClose={onClose} tall>
+      <ExerciseClip exercise={exercise} showsMistake={showsMistake} />
+      <SegmentedChoice label="Show" options={SHEET_PAGES} value={showsMistake} onChange={setShowsMistake} />
+      {showsMistake ? (
+        <>
+          <Notice tone="danger" title="Avoid this" text={exercise.mistake} />
+          <Notice tone="success" title="Do this instead" text={exercise.fix} />
+        </>
+      ) : (
+        <>
+          <Tag label={describeDose(exercise)} />
+          <NumberedSteps steps={exercise.steps} />
+          <AppText color="muted">{exercise.helps}</AppText>
+        </>
+      )}
+      {gently && (
+        <Notice
+          tone="warning"
+          icon={Feather}
+          title="Go gently"
+          text="This is close to what brings your pain on. Start small, and stay where it feels comfortable."
+        />
+      )}
+      {easier && (
+        <AppText variant="small" color="muted">
+          If it hurts, one tap in the session changes it to an easier one: {easier.title}.
+        </AppText>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { hasAccess, intakeAnswersSchema, stopAdviceFor } from '@back-and-neck/domain';
+import { router } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useHardwareBack } from '@/lib/hooks/useHardwareBack';
+import { discardDraft, useIntakeDraft } from '@/lib/intake/draft';
+import { stepBack } from '@/lib/intake/steps';
+import { useProgram } from '@/lib/query/useProgram';
+import { QuestionScreen } from './QuestionScreen';
+import { StopScreen } from './StopScreen';
+
+function leaveIntake(): void {
+  router.dismissTo('/');
+  discardDraft();
+}
+
+/** The questions and Stop share one route, so that no address tells of an answer. */
+export function IntakeScreen(): ReactElement {
+  const { stage, answers } = useIntakeDraft();
+  const program = useProgram().data;
+  const planIsMade = stage === 'accepted' && program?.latestIntake?.outcome === 'plan_created';
+  const unlocked = !!program && hasAccess(program.entitlement, new Date());
+  useHardwareBack(stepBack);
+
+  useEffect(() => {
+    if (!planIsMade) return;
+    if (unlocked) router.dismissTo('/');
+    else router.replace('/paywall');
+    return discardDraft;
+  }, [planIsMade, unlocked]);
+
+  const advice = stage === 'stopped' && stopAdviceFor(intakeAnswersSchema.parse(answers));
+  return advice ? (
+    <StopScreen advice={advice} onExit={leaveIntake} />
+  ) : (
+    <QuestionScreen onLeave={leaveIntake} />
+  );
+}

@@ -1,0 +1,75 @@
+import { INTAKE_STEPS, isAnswered } from '@back-and-neck/domain';
+import LogOut from 'lucide-react-native/icons/log-out';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { FocusedHeading } from '@/components/shared/FocusedHeading';
+import { AppText, Button, GradientHeader, IconButton, Notice, ProgressBar, Screen } from '@/components/ui';
+import { messageOf } from '@/lib/api/problem';
+import { signOut } from '@/lib/auth/signOut';
+import { useIntakeDelivery, willRetry } from '@/lib/intake/delivery';
+import { useIntakeDraft } from '@/lib/intake/draft';
+import { stepBack, stepForward } from '@/lib/intake/steps';
+import { useProgram } from '@/lib/query/useProgram';
+import { QUESTIONS } from './questions';
+
+const WAITING_NOTICE = {
+  tone: 'warning',
+  title: 'Your answers are saved',
+  text: 'We can’t reach the server just now. Your plan will be made as soon as we can.',
+} as const;
+
+export function QuestionScreen({ onLeave }: { onLeave: () => void }): ReactElement {
+  const { step, stage, answers } = useIntakeDraft();
+  const { sending, error } = useIntakeDelivery();
+  const isNewcomer = useProgram().data?.latestIntake === null;
+  const { title, hint, Controls } = QUESTIONS[step];
+  const position = INTAKE_STEPS.indexOf(step) + 1;
+  const progress = `Step ${position} of ${INTAKE_STEPS.length}`;
+  const submitted = stage !== 'asking';
+
+  const hero = (
+    <GradientHeader>
+      <View className="-my-2 -mr-2 flex-row items-center justify-between">
+        <AppText variant="row" color="white">
+          {progress}
+        </AppText>
+        {isNewcomer ? (
+          <IconButton label="Sign out" icon={LogOut} color="white" onPress={signOut} />
+        ) : (
+          <IconButton label="Close" icon={X} color="white" onPress={onLeave} />
+        )}
+      </View>
+      <ProgressBar label={progress} value={position} max={INTAKE_STEPS.length} onNavy />
+      <View className="mt-1 gap-1">
+        <FocusedHeading variant="title" color="white">
+          {title}
+        </FocusedHeading>
+        <AppText color="sky">{hint}</AppText>
+      </View>
+    </GradientHeader>
+  );
+  const footer = (
+    <View className="flex-row flex-wrap gap-2">
+      {position > 1 && (
+        <Button label="Back" variant="secondary" className="grow basis-[5rem]" onPress={stepBack} />
+      )}
+      <Button
+        label={position === INTAKE_STEPS.length ? 'Create my plan' : 'Next'}
+        disabled={!isAnswered(answers, step)}
+        busy={submitted && sending}
+        className="grow-[3] basis-[6rem]"
+        onPress={stepForward}
+      />
+    </View>
+  );
+
+  return (
+    <Screen hero={hero} footer={footer} page={step}>
+      {submitted && !!error && (
+        <Notice alert {...(willRetry(error) ? WAITING_NOTICE : { tone: 'danger', text: messageOf(error) })} />
+      )}
+      <Controls title={title} answers={answers} />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import type { StopAdvice, StopReason, StopUrgency } from '@back-and-neck/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Card, Notice } from '@/components/ui';
+
+const URGENCY_WORDS: Record<StopUrgency, { title: string; action: string }> = {
+  emergency: {
+    title: 'Get emergency care now',
+    action:
+      'With back or neck pain this can mean pressure on nerves. Call your local emergency number or go to an emergency department.',
+  },
+  today: {
+    title: 'See a doctor today',
+    action: 'This needs to be checked today. If your own doctor can’t see you, go to urgent care.',
+  },
+  promptly: {
+    title: 'See a doctor promptly',
+    action: 'Have this checked soon, before you do any exercise.',
+  },
+};
+
+const REASON_WORDS: Record<StopReason, string> = {
+  bladder_bowel: 'new bladder or bowel trouble',
+  fever: 'a fever',
+  injury: 'pain after an injury',
+  numbness: 'numbness or weakness',
+  intensity: 'very severe pain',
+};
+
+const EMERGENCY_SIGNS = [
+  'Numbness around the genitals or buttocks',
+  'Numbness or weakness in both legs',
+  'Sudden weakness on one side',
+  'Changed speech or vision',
+  'Chest pain',
+  'A serious accident',
+  'Fever with a stiff neck or a rash',
+];
+
+/** How soon to see a doctor and why, then the signs that can't wait. */
+export function StopAdviceNotice({ advice: { urgency, reasons } }: { advice: StopAdvice }): ReactElement {
+  const { title, action } = URGENCY_WORDS[urgency];
+  const [mostUrgent, ...others] = reasons.map((reason) => REASON_WORDS[reason]);
+  const alsoTold = others.length > 0 ? ` Tell the doctor about the rest too: ${others.join(', ')}.` : '';
+  return (
+    <>
+      <Notice
+        tone={urgency === 'promptly' ? 'warning' : 'danger'}
+        title={title}
+        text={`You told us about ${mostUrgent}. ${action}${alsoTold}`}
+        alert
+      />
+      <Card>
+        <AppText variant="label" heading={2}>
+          Call your local emergency number for any of these
+        </AppText>
+        <View role="list" className="gap-1">
+          {EMERGENCY_SIGNS.map((sign) => (
+            <View key={sign} role="listitem" className="flex-row gap-2">
+              <AppText aria-hidden color="red">
+                •
+              </AppText>
+              <AppText className="flex-1">{sign}</AppText>
+            </View>
+          ))}
+        </View>
+      </Card>
+    </>
+  );
+}

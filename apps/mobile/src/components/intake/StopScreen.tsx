@@ -1,0 +1,29 @@
+import type { StopAdvice } from '@back-and-neck/domain';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import type { ReactElement } from 'react';
+import { FocusedHeading } from '@/components/shared/FocusedHeading';
+import { AppText, Button, IconTile, Screen } from '@/components/ui';
+import { stepBack } from '@/lib/intake/steps';
+import { useProgram } from '@/lib/query/useProgram';
+import { StopAdviceNotice } from './StopAdviceNotice';
+
+export function StopScreen({ advice, onExit }: { advice: StopAdvice; onExit: () => void }): ReactElement {
+  const hasPlan = !!useProgram().data?.plans.length;
+  const footer = (
+    <>
+      <Button label="Edit answers" variant="secondary" onPress={stepBack} />
+      <Button label="Exit" variant="secondary" onPress={onExit} />
+    </>
+  );
+  return (
+    <Screen white footer={footer}>
+      <IconTile icon={Stethoscope} tone="danger" large />
+      <FocusedHeading variant="display">Please see a doctor before you exercise</FocusedHeading>
+      <StopAdviceNotice advice={advice} />
+      <AppText color="muted">
+        {hasPlan ? 'Your plan is on hold, and your history is kept.' : 'We have not made a plan.'} This
+        program is not the right help for these symptoms.
+      </AppText>
+    </Screen>
+  );
+}

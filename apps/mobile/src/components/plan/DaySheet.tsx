@@ -1,0 +1,59 @@
+import { dateOfDay, mayStartDay, outlineOfDay, showsExercises } from '@back-and-neck/domain';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ExerciseList } from '@/components/exercise/ExerciseList';
+import { AppText, Button, Notice, Sheet, Tag } from '@/components/ui';
+import type { PlanView } from '@/lib/query/useCurrentPlan';
+import { DAY_LOOKS } from './dayLooks';
+import { dayNote } from './dayNote';
+import { DayResults } from './DayResults';
+import { daySummary, writtenDate } from './planWords';
+
+interface DaySheetProps {
+  view: PlanView;
+  dayNumber: number;
+  onClose: () => void;
+}
+
+export function DaySheet({ view, dayNumber, onClose }: DaySheetProps): ReactElement {
+  const startSession = (day: number): void => void day;
+  const day = outlineOfDay(view.content, dayNumber);
+  const status = view.standing.days[dayNumber - 1]?.status ?? 'locked';
+  const { label, icon, tone } = DAY_LOOKS[status];
+  const { startDate } = view.plan;
+  const detailed = showsExercises(view, dayNumber);
+  const note = dayNote(view, dayNumber);
+
+  function start(): void {
+    onClose();
+    startSession(dayNumber);
+  }
+
+  return (
+    <Sheet
+      title={`Day ${dayNumber}`}
+      onClose={onClose}
+      footer={mayStartDay(view, dayNumber) && <Button label="Start" icon={Play} onPress={start} />}
+    >
+      <AppText variant="section">{detailed ? daySummary(day) : day.title}</AppText>
+      {status !== 'locked' && (
+        <View className="flex-row flex-wrap items-center gap-2">
+          <Tag label={label} icon={icon} tone={tone} />
+          {startDate && (
+            <AppText variant="small" color="muted">
+              {writtenDate(dateOfDay(startDate, dayNumber), 'long')}
+            </AppText>
+          )}
+        </View>
+      )}
+      {note && <Notice text={note} />}
+      <DayResults view={view} dayNumber={dayNumber} />
+      {detailed && (
+        <View className="-mx-gutter">
+          <ExerciseList view={view} dayNumber={dayNumber} />
+        </View>
+      )}
+    </Sheet>
+  );
+}

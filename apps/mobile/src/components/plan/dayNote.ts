@@ -1,0 +1,22 @@
+import { dateOfDay, PLAN_DAYS } from '@back-and-neck/domain';
+import type { PlanView } from '@/lib/query/useCurrentPlan';
+import { writtenDate } from './planWords';
+
+export const REST_ADVICE = 'You have done two sessions today. That is plenty, so rest until tomorrow.';
+export const CATCH_UP_ENDS = `Catching up ends with the plan, when Day ${PLAN_DAYS} is done or over.`;
+
+/** Why a day can or can't be started, or null when that needs no words. */
+export function dayNote({ plan, standing, unlocked, hold }: PlanView, dayNumber: number): string | null {
+  const status = standing.days[dayNumber - 1]?.status;
+  if (status === 'done') return null;
+  if (standing.status !== 'active') return 'This plan has ended.';
+  if (hold) return 'Your plan is on hold until you have seen a doctor.';
+  if (!unlocked || !plan.startDate) return 'This day opens with a subscription.';
+  if (status === 'locked')
+    return `This day opens on ${writtenDate(dateOfDay(plan.startDate, dayNumber), 'long')}.`;
+  if (!standing.startableDays.includes(dayNumber))
+    return `Days build on each other, so this one opens after Day ${standing.catchUpDay}.`;
+  if (standing.restAdvised) return REST_ADVICE;
+  if (status === 'today') return null;
+  return standing.catchUpClosesSoon ? CATCH_UP_ENDS : 'This day is still open. Catch up when it suits you.';
+}

@@ -1,0 +1,50 @@
+import { outlineOfDay, PLAN_DAYS } from '@back-and-neck/domain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Moon from 'lucide-react-native/icons/moon';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ExerciseList } from '@/components/exercise/ExerciseList';
+import { REST_ADVICE } from '@/components/plan/dayNote';
+import { AppText, Button, Glyph, Notice } from '@/components/ui';
+import type { PlanView } from '@/lib/query/useCurrentPlan';
+import { CatchUpOffer } from './CatchUpOffer';
+import { DayCard } from './DayCard';
+import { TodayStats } from './TodayStats';
+import { TomorrowPreview } from './TomorrowPreview';
+
+export function ActiveDay({ view, done }: { view: PlanView; done: boolean }): ReactElement {
+  const startSession = (day: number): void => void day;
+  const { dayNumber, restAdvised } = view.standing;
+  const { tip } = outlineOfDay(view.content, dayNumber);
+  return (
+    <>
+      <TodayStats view={view} />
+      <DayCard view={view} dayNumber={dayNumber}>
+        {done ? (
+          <View className="flex-row items-center gap-2 bg-mint p-4">
+            <Glyph icon={CircleCheck} color="green" size={26} />
+            <AppText variant="title" color="green">
+              Done
+            </AppText>
+          </View>
+        ) : (
+          <>
+            <Button
+              label="Start"
+              icon={Play}
+              className="mx-gutter mb-1 mt-gutter"
+              onPress={() => startSession(dayNumber)}
+            />
+            <ExerciseList key={dayNumber} view={view} dayNumber={dayNumber} shownAtFirst={4} />
+          </>
+        )}
+      </DayCard>
+      {restAdvised && <Notice icon={Moon} text={REST_ADVICE} />}
+      {done && dayNumber < PLAN_DAYS && <TomorrowPreview content={view.content} dayNumber={dayNumber + 1} />}
+      <CatchUpOffer view={view} />
+      {!!tip && <Notice icon={Lightbulb} title="Today’s tip" text={tip} />}
+    </>
+  );
+}

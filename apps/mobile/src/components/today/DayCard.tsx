@@ -1,0 +1,52 @@
+import { easesFirstWeek, outlineOfDay, PLAN_DAYS, weekOfDay } from '@back-and-neck/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { daySummary, weekName } from '@/components/plan/planWords';
+import { AppText } from '@/components/ui';
+import type { PlanView } from '@/lib/query/useCurrentPlan';
+import { FeatureCard } from './FeatureCard';
+
+interface DayCardProps {
+  view: PlanView;
+  dayNumber: number;
+  preview?: boolean;
+  children: ReactNode;
+}
+
+export function DayCard({
+  view: { content, plan },
+  dayNumber,
+  preview,
+  children,
+}: DayCardProps): ReactElement {
+  const day = outlineOfDay(content, dayNumber);
+  const week = weekOfDay(dayNumber);
+  const facts = [
+    `${day.exercises.length} exercises`,
+    day.light && 'Light day',
+    week === 1 && easesFirstWeek(plan.answers) && 'Easier versions',
+    day.needs.length > 0 && `Needs a ${day.needs.join(' and a ')}`,
+  ].filter((fact) => fact !== false);
+
+  const factChips = (
+    <View className="mt-2 flex-row flex-wrap gap-1.5">
+      {facts.map((fact) => (
+        <View key={fact} className="max-w-full rounded-sm bg-white/15 px-2 py-1">
+          <AppText variant="caption" color="white">
+            {fact}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+  return (
+    <FeatureCard
+      eyebrow={preview ? 'Preview' : weekName(content, week)}
+      title={`Day ${dayNumber} of ${PLAN_DAYS}`}
+      text={daySummary(day)}
+      extra={factChips}
+    >
+      {children}
+    </FeatureCard>
+  );
+}

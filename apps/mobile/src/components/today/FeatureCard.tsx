@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText, GradientPanel } from '@/components/ui';
+
+interface FeatureCardProps {
+  eyebrow: string;
+  title: string;
+  text: string;
+  /** On the navy top, under the words. */
+  extra?: ReactNode;
+  children: ReactNode;
+}
+
+/** The main card of Today. */
+export function FeatureCard({ eyebrow, title, text, extra, children }: FeatureCardProps): ReactElement {
+  return (
+    <View className="overflow-hidden rounded-xl bg-white shadow-card">
+      <GradientPanel className="gap-0.5 p-4">
+        <AppText variant="eyebrow" color="sky">
+          {eyebrow}
+        </AppText>
+        <AppText variant="display" color="white" heading={2} aria-live="polite">
+          {title}
+        </AppText>
+        <AppText color="white">{text}</AppText>
+        {extra}
+      </GradientPanel>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { todayMode } from '@back-and-neck/domain';
+import type { ReactElement } from 'react';
+import { writtenDate } from '@/components/plan/planWords';
+import { ReviewLine } from '@/components/plan/ReviewLine';
+import { QueryFallback } from '@/components/shared/QueryFallback';
+import { AppText, Screen } from '@/components/ui';
+import { useClock } from '@/lib/hooks/clock';
+import { holdOf, useCurrentPlan, type PlanView } from '@/lib/query/useCurrentPlan';
+import { useProgram } from '@/lib/query/useProgram';
+import { ActiveDay } from './ActiveDay';
+import { LockedDay } from './LockedDay';
+import { PlanComplete } from './PlanComplete';
+import { PlanOnHold } from './PlanOnHold';
+
+function PlanToday({ view }: { view: PlanView }): ReactElement {
+  const mode = todayMode(view);
+  if (mode === 'complete') return <PlanComplete view={view} />;
+  return (
+    <>
+      {mode === 'locked' ? (
+        <LockedDay view={view} />
+      ) : (
+        <>
+          <ActiveDay view={view} done={mode === 'done'} />
+        </>
+      )}
+      <ReviewLine review={view.content.review} />
+    </>
+  );
+}
+
+function TodayContent(): ReactElement {
+  const program = useProgram().data;
+  const query = useCurrentPlan();
+  const hold = program && holdOf(program);
+  if (hold) return <PlanOnHold advice={hold} hasPlan={program.plans.length > 0} />;
+  return query.data ? <PlanToday view={query.data} /> : <QueryFallback query={query} />;
+}
+
+export function TodayScreen(): ReactElement {
+  const { today } = useClock();
+  return (
+    <Screen
+      title="Today"
+      trailing={
+        <AppText variant="small" color="muted" className="max-w-[50%] text-right">
+          {writtenDate(today, 'long')}
+        </AppText>
+      }
+    >
+      <TodayContent />
+    </Screen>
+  );
+}

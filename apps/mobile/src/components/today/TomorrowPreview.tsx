@@ -1,0 +1,32 @@
+import { outlineOfDay, type PlanContent } from '@back-and-neck/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { daySummary } from '@/components/plan/planWords';
+import { AppText, Card } from '@/components/ui';
+
+const PICTURES_SHOWN = 4;
+
+export function TomorrowPreview({
+  content,
+  dayNumber,
+}: {
+  content: PlanContent;
+  dayNumber: number;
+}): ReactElement {
+  const day = outlineOfDay(content, dayNumber);
+  return (
+    <Card>
+      <View className="gap-0.5">
+        <AppText variant="eyebrow" color="teal" heading={2}>
+          Tomorrow · Day {dayNumber}
+        </AppText>
+        <AppText variant="section">{daySummary(day)}</AppText>
+      </View>
+      <View aria-hidden className="flex-row gap-2 overflow-hidden">
+        {day.exercises.slice(0, PICTURES_SHOWN).map((exercise, index) => (
+          <View />
+        ))}
+      </View>
+    </Card>
+  );
+}
