@@ -4,3 +4,5 @@ export { bookingRoutes } from './bookings/routes';
 export { slotRoutes } from './slots/routes';
 export { callRoutes } from './calls/routes';
 export { authRoutes } from './auth/routes';
+export { programRoutes } from './program/routes';
+export { sessionLogRoutes } from './session-logs/routes';

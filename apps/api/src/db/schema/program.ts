@@ -12,6 +12,7 @@ import {
   primaryKey,
   smallint,
   text,
+  unique,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -74,7 +75,7 @@ export const plans = pgTable(
     replacedOn: date(),
   },
   (table) => [
-    index().on(table.userId),
+    unique('plan_and_its_member').on(table.userId, table.id),
     uniqueIndex('one_current_plan_a_member')
       .on(table.userId)
       .where(sql`replaced_on is null`),

@@ -12,16 +12,15 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
-import { planDays } from './program';
-import { ofUser } from './users';
+import { plans } from './program';
+
+export const LOG_OF_OWN_PLAN = 'log_of_own_plan';
 
 export const sessionLogs = pgTable(
   'session_logs',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(...ofUser),
+    userId: uuid().notNull(),
     revision: integer().notNull(),
     planId: uuid().notNull(),
     dayNumber: smallint().notNull(),
@@ -33,13 +32,13 @@ export const sessionLogs = pgTable(
     swappedExerciseIds: text().array().notNull(),
   },
   (table) => [
-    index().on(table.userId),
-    index().on(table.planId, table.dayNumber),
+    index().on(table.userId, table.planId),
     foreignKey({
-      name: 'log_of_a_plan_day',
-      columns: [table.planId, table.dayNumber],
-      foreignColumns: [planDays.planId, planDays.dayNumber],
+      name: LOG_OF_OWN_PLAN,
+      columns: [table.userId, table.planId],
+      foreignColumns: [plans.userId, plans.id],
     }).onDelete('cascade'),
+    check('logged_day_in_plan', sql`day_number between 1 and 28`),
     check('pain_on_scale', sql`pain_after between 0 and 10`),
   ],
 );
@@ -51,6 +50,8 @@ export const painEvents = pgTable(
       .notNull()
       .references(() => sessionLogs.id, { onDelete: 'cascade' }),
     id: uuid().notNull(),
+    /** Its place among the session's presses. */
+    ordinal: smallint().notNull(),
     exerciseId: text().notNull(),
     replacementId: text(),
     at: instant().notNull(),
