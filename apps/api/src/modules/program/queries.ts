@@ -63,14 +63,13 @@ export async function startWaitingPlan(db: Database, userId: string, today: Loca
     .where(and(currentPlanOf(userId), isNull(plans.startDate)));
 }
 
-/** One of the member's plans, or their current one when no id is given. */
-export async function readPlanContent(db: Database, userId: string, planId?: string): Promise<PlanContent | null> {
+export async function readPlanContent(db: Database, userId: string, planId: string): Promise<PlanContent | null> {
   const days = await db
     .select({ id: plans.id, version: plans.contentVersion, answers: answerColumns, exerciseIds: planDays.exerciseIds })
     .from(plans)
     .innerJoin(intakes, eq(intakes.id, plans.intakeId))
     .innerJoin(planDays, eq(planDays.planId, plans.id))
-    .where(planId ? and(eq(plans.userId, userId), eq(plans.id, planId)) : currentPlanOf(userId))
+    .where(and(eq(plans.userId, userId), eq(plans.id, planId)))
     .orderBy(planDays.dayNumber);
   const [plan] = days;
   if (!plan) return null;

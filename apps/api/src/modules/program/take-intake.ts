@@ -3,7 +3,7 @@ import { chooseExercises, hasAccess, stopAdviceFor, type IntakeRequest } from '@
 import { localDateIn } from '../../clock';
 import type { Database } from '../../db/database';
 import { Refusal } from '../../http/refusal';
-import { lockUser } from '../account/queries';
+import { lockAccount } from '../account/queries';
 import type { Caller } from '../auth/queries';
 import { latestCatalog } from '../content/queries';
 import { readEntitlement } from '../entitlements/queries';
@@ -17,7 +17,7 @@ export async function takeIntake(db: Database, caller: Caller, { id, answers }: 
 
   await db.transaction(async (tx) => {
     // A trial that starts at this moment must either find the waiting plan or be found here.
-    await lockUser(tx, userId);
+    await lockAccount(tx, userId);
 
     if (!(await insertIntake(tx, userId, { id, answers, outcome, createdAt: now.toISOString() }))) {
       // Passing changed answers off as a repeat could drop a red flag.

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ClipLayer, type ClipPlayback } from './ClipLayer';
+
+interface ClipStageProps extends ClipPlayback {
+  videoKey: string;
+  /** Clips that may be needed at a touch. Each holds a decoder, so name only a few. */
+  preload?: readonly string[];
+}
+
+/** A 4:3 box that plays one clip and keeps others ready, so a swap only changes which one is seen. */
+export function ClipStage({ videoKey, preload = [], ...playback }: ClipStageProps): ReactElement {
+  // A fixed order keeps React from moving a video, which would pause it in a browser.
+  const keys = [...new Set([videoKey, ...preload])].sort();
+  return (
+    <View className="aspect-[4/3] max-h-full w-full self-center overflow-hidden bg-page">
+      {keys.map((key) => (
+        <ClipLayer key={key} videoKey={key} playback={key === videoKey ? playback : null} />
+      ))}
+    </View>
+  );
+}

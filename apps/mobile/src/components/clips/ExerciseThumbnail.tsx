@@ -1,0 +1,22 @@
+import type { Exercise } from '@back-and-neck/domain';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { CORNERS, PALETTE } from '@/constants/tokens';
+import { thumbnailUrl } from '@/lib/clips/addresses';
+
+interface ExerciseThumbnailProps {
+  exercise: Pick<Exercise, 'thumbnailKey'>;
+  width?: number;
+}
+
+/** It only decorates: the title beside it names the exercise. */
+export function ExerciseThumbnail({ exercise, width = 72 }: ExerciseThumbnailProps): ReactElement {
+  return (
+    <Image
+      source={thumbnailUrl(exercise.thumbnailKey)}
+      alt=""
+      accessibilityLabel=""
+      style={{ width, height: (width * 3) / 4, borderRadius: CORNERS.sm, backgroundColor: PALETTE.page }}
+    />
+  );
+}

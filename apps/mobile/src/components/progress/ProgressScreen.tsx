@@ -1,0 +1,49 @@
+import { LOCATION_LABELS, noonOn, type MemberPlan, type Program } from '@back-and-neck/domain';
+import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { Fragment, type ReactElement } from 'react';
+import { QueryFallback } from '@/components/shared/QueryFallback';
+import { AppText, EmptyState, Screen } from '@/components/ui';
+import { useProgram } from '@/lib/query/useProgram';
+import { PlanProgress } from './PlanProgress';
+
+function earlierPlanTitle({ answers, startDate }: MemberPlan): string {
+  const date = startDate && noonOn(startDate).toLocaleDateString('en-GB', { dateStyle: 'long' });
+  return `Earlier plan: ${LOCATION_LABELS[answers.location].toLowerCase()}${date ? `, from ${date}` : ''}`;
+}
+
+function AllPlans({ program: { plans, logs } }: { program: Program }): ReactElement {
+  const [current, ...earlier] = plans;
+  const hasLogs = (plan: MemberPlan): boolean => logs.some((log) => log.planId === plan.id);
+  return (
+    <>
+      {current && hasLogs(current) ? (
+        <PlanProgress plan={current} logs={logs} />
+      ) : (
+        <EmptyState
+          icon={ChartColumn}
+          title="Your weeks, side by side"
+          text="Finish your first session to see progress."
+          action={{ label: 'Go to Today', onPress: () => router.navigate('/') }}
+        />
+      )}
+      {earlier.filter(hasLogs).map((plan) => (
+        <Fragment key={plan.id}>
+          <AppText variant="section" heading={2} className="mt-3">
+            {earlierPlanTitle(plan)}
+          </AppText>
+          <PlanProgress plan={plan} logs={logs} />
+        </Fragment>
+      ))}
+    </>
+  );
+}
+
+export function ProgressScreen(): ReactElement {
+  const query = useProgram();
+  return (
+    <Screen title="Progress">
+      {query.data ? <AllPlans program={query.data} /> : <QueryFallback query={query} heights={[320, 64]} />}
+    </Screen>
+  );
+}

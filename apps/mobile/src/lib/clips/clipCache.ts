@@ -1,0 +1,56 @@
+import { create } from 'zustand';
+import { onSignOut } from '@/lib/auth/account';
+import { signedClipUrl } from './addresses';
+import { downloadClipFile, listClipFiles, openClipFile, removeClipFile } from './clipFiles';
+
+const DOWNLOADS_AT_ONCE = 3;
+
+export const useSavedClips = create<{ saved: ReadonlySet<string> }>(() => ({ saved: new Set() }));
+
+let lastTask: Promise<unknown> = Promise.resolve();
+
+/** Filling and emptying take turns, so that neither pulls a file from under the other. */
+function inTurn(task: () => Promise<void>): Promise<void> {
+  const turn = lastTask.then(task);
+  lastTask = turn.catch(() => undefined);
+  return turn;
+}
+
+async function keepOnly(keys: readonly string[]): Promise<void> {
+  const names = await listClipFiles();
+  await Promise.all(names.filter((name) => !keys.includes(name)).map(removeClipFile));
+  useSavedClips.setState({ saved: new Set(names.filter((name) => keys.includes(name))) });
+}
+
+async function saveClip(videoKey: string): Promise<void> {
+  await downloadClipFile(videoKey, await signedClipUrl(videoKey));
+  useSavedClips.setState(({ saved }) => ({ saved: new Set(saved).add(videoKey) }));
+}
+
+/** Drops every clip outside `keep`, then downloads what is missing of `download`, in that order. */
+export function fillClipCache(keep: readonly string[], download: readonly string[], signal: AbortSignal): Promise<void> {
+  return inTurn(async () => {
+    if (signal.aborted) return;
+    await keepOnly(keep);
+    const missing = download.filter((key) => !useSavedClips.getState().saved.has(key));
+    const workers = Array.from({ length: DOWNLOADS_AT_ONCE }, async () => {
+      for (let key = missing.shift(); key && !signal.aborted; key = missing.shift()) await saveClip(key);
+    });
+    const failure = (await Promise.allSettled(workers)).find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+  });
+}
+
+/** The phone's own copy, or else the server's. */
+export async function clipAddress(videoKey: string): Promise<string> {
+  // A browser that refuses storage can still stream.
+  return (await openClipFile(videoKey).catch(() => null)) ?? signedClipUrl(videoKey);
+}
+
+/** For a clip that would not play, so that the next fill fetches it again. */
+export function discardClip(videoKey: string): void {
+  inTurn(() => removeClipFile(videoKey)).catch(() => undefined);
+}
+
+// Which clips a phone holds says where its owner hurts.
+onSignOut(() => void inTurn(() => keepOnly([])).catch(() => undefined));

@@ -1,0 +1,46 @@
+import { clipKeysOfDays, wantedClips, type WantedClips } from '@back-and-neck/domain';
+import { useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { useMemo } from 'react';
+import { useConnection } from '@/lib/network/connection';
+import { useCurrentPlan, type PlanView } from '@/lib/query/useCurrentPlan';
+import { thumbnailUrl } from './addresses';
+import { fillClipCache } from './clipCache';
+
+const RETRIES = 6;
+
+function downloadsFor(view: PlanView, wanted: WantedClips, metered: boolean): string[] {
+  if (view.standing.status !== 'active') return [];
+  if (!view.unlocked) return clipKeysOfDays(view.content, [1]);
+  return metered ? wanted.soon : wanted.all;
+}
+
+/** Keeps the plan's clips on the phone. As a query, it retries, and runs again on each return to the app. */
+export function useClipPrefetch(): void {
+  const view = useCurrentPlan().data;
+  const { online, metered } = useConnection();
+  const job = useMemo(() => {
+    if (!view) return null;
+    const wanted = wantedClips(view.content, view.standing);
+    const thumbnails = Object.values(view.content.exercises).map(({ thumbnailKey }) => thumbnailUrl(thumbnailKey));
+    return online
+      ? { keep: wanted.all, download: downloadsFor(view, wanted, metered), thumbnails }
+      : { keep: wanted.all, download: [], thumbnails: [] };
+  }, [view, online, metered]);
+
+  useQuery({
+    queryKey: ['clips', job],
+    enabled: job !== null,
+    networkMode: 'always',
+    staleTime: 0,
+    gcTime: 0,
+    retry: RETRIES,
+    notifyOnChangeProps: [],
+    queryFn: async ({ signal }) => {
+      if (!job) return null;
+      await fillClipCache(job.keep, job.download, signal);
+      if (job.thumbnails.length > 0 && !signal.aborted) void Image.prefetch(job.thumbnails, 'disk');
+      return null;
+    },
+  });
+}
