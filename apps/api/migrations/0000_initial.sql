@@ -119,7 +119,8 @@ CREATE TABLE "plans" (
 	"content_version" integer NOT NULL,
 	"start_date" date,
 	"replaced_on" date,
-	CONSTRAINT "plans_intakeId_unique" UNIQUE("intake_id")
+	CONSTRAINT "plans_intakeId_unique" UNIQUE("intake_id"),
+	CONSTRAINT "plan_and_its_member" UNIQUE("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "secrets" (
@@ -130,6 +131,7 @@ CREATE TABLE "secrets" (
 CREATE TABLE "pain_events" (
 	"session_log_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
+	"ordinal" smallint NOT NULL,
 	"exercise_id" text NOT NULL,
 	"replacement_id" text,
 	"at" timestamp(3) with time zone NOT NULL,
@@ -148,6 +150,7 @@ CREATE TABLE "session_logs" (
 	"active_seconds" integer NOT NULL,
 	"pain_after" smallint,
 	"swapped_exercise_ids" text[] NOT NULL,
+	CONSTRAINT "logged_day_in_plan" CHECK (day_number between 1 and 28),
 	CONSTRAINT "pain_on_scale" CHECK (pain_after between 0 and 10)
 );
 --> statement-breakpoint
@@ -179,15 +182,12 @@ ALTER TABLE "plans" ADD CONSTRAINT "plans_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "plans" ADD CONSTRAINT "plans_intake_id_intakes_id_fk" FOREIGN KEY ("intake_id") REFERENCES "public"."intakes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_content_version_content_versions_version_fk" FOREIGN KEY ("content_version") REFERENCES "public"."content_versions"("version") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pain_events" ADD CONSTRAINT "pain_events_session_log_id_session_logs_id_fk" FOREIGN KEY ("session_log_id") REFERENCES "public"."session_logs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "session_logs" ADD CONSTRAINT "session_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "session_logs" ADD CONSTRAINT "log_of_a_plan_day" FOREIGN KEY ("plan_id","day_number") REFERENCES "public"."plan_days"("plan_id","day_number") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_logs" ADD CONSTRAINT "log_of_own_plan" FOREIGN KEY ("user_id","plan_id") REFERENCES "public"."plans"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_expires_at_index" ON "sign_in_attempts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bookings_member_id_index" ON "bookings" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "bookings_physio_id_starts_at_index" ON "bookings" USING btree ("physio_id","starts_at");--> statement-breakpoint
 CREATE INDEX "slots_starts_at_index" ON "slots" USING btree ("starts_at");--> statement-breakpoint
 CREATE INDEX "intakes_user_id_arrival_index" ON "intakes" USING btree ("user_id","arrival");--> statement-breakpoint
-CREATE INDEX "plans_user_id_index" ON "plans" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_current_plan_a_member" ON "plans" USING btree ("user_id") WHERE replaced_on is null;--> statement-breakpoint
-CREATE INDEX "session_logs_user_id_index" ON "session_logs" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "session_logs_plan_id_day_number_index" ON "session_logs" USING btree ("plan_id","day_number");
+CREATE INDEX "session_logs_user_id_plan_id_index" ON "session_logs" USING btree ("user_id","plan_id");

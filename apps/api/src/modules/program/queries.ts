@@ -23,7 +23,8 @@ interface NewPlan {
 const { location, intensity, duration, triggers, redFlags, minutesPref } = intakes;
 const answerColumns = { location, intensity, duration, triggers, redFlags, minutesPref };
 
-const currentPlanOf = (userId: string): SQL | undefined => and(eq(plans.userId, userId), isNull(plans.replacedOn));
+const currentPlanOf = (userId: string): SQL | undefined =>
+  and(eq(plans.userId, userId), isNull(plans.replacedOn));
 
 /** False when an intake with this id is stored already. */
 export async function insertIntake(db: Database, userId: string, intake: IntakeRecord): Promise<boolean> {
@@ -36,7 +37,11 @@ export async function insertIntake(db: Database, userId: string, intake: IntakeR
   return inserted.length > 0;
 }
 
-export async function readAnswers(db: Database, userId: string, intakeId: string): Promise<IntakeAnswers | undefined> {
+export async function readAnswers(
+  db: Database,
+  userId: string,
+  intakeId: string,
+): Promise<IntakeAnswers | undefined> {
   const [answers] = await db
     .select(answerColumns)
     .from(intakes)
@@ -63,9 +68,18 @@ export async function startWaitingPlan(db: Database, userId: string, today: Loca
     .where(and(currentPlanOf(userId), isNull(plans.startDate)));
 }
 
-export async function readPlanContent(db: Database, userId: string, planId: string): Promise<PlanContent | null> {
+export async function readPlanContent(
+  db: Database,
+  userId: string,
+  planId: string,
+): Promise<PlanContent | null> {
   const days = await db
-    .select({ id: plans.id, version: plans.contentVersion, answers: answerColumns, exerciseIds: planDays.exerciseIds })
+    .select({
+      id: plans.id,
+      version: plans.contentVersion,
+      answers: answerColumns,
+      exerciseIds: planDays.exerciseIds,
+    })
     .from(plans)
     .innerJoin(intakes, eq(intakes.id, plans.intakeId))
     .innerJoin(planDays, eq(planDays.planId, plans.id))
@@ -74,5 +88,10 @@ export async function readPlanContent(db: Database, userId: string, planId: stri
   const [plan] = days;
   if (!plan) return null;
   const catalog = await catalogOfVersion(db, plan.version);
-  return describePlan(plan.id, catalog, plan.answers, days.map((day) => day.exerciseIds));
+  return describePlan(
+    plan.id,
+    catalog,
+    plan.answers,
+    days.map((day) => day.exerciseIds),
+  );
 }

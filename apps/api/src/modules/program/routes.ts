@@ -16,9 +16,15 @@ export const programRoutes: Routes = async (app) => {
 
   app.get(
     '/program',
-    { schema: { summary: "The caller's account, access, plans and session logs", response: { 200: programSchema } } },
+    {
+      schema: {
+        summary: "The caller's account, access, plans and session logs",
+        response: { 200: programSchema },
+      },
+    },
     // Fastify sends JSON text as it is. The tests hold it to the schema.
-    async (request, reply) => reply.type('application/json').send((await readProgramJson(request.caller.id)) as never),
+    async (request, reply) =>
+      reply.type('application/json').send((await readProgramJson(request.caller.id)) as never),
   );
 
   app.get(

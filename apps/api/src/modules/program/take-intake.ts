@@ -10,7 +10,12 @@ import { readEntitlement } from '../entitlements/queries';
 import { insertIntake, readAnswers, replaceCurrentPlan } from './queries';
 
 /** Stores the intake and, unless it stops, replaces the member's plan. A repeat changes nothing. */
-export async function takeIntake(db: Database, caller: Caller, { id, answers }: IntakeRequest, now: Date): Promise<void> {
+export async function takeIntake(
+  db: Database,
+  caller: Caller,
+  { id, answers }: IntakeRequest,
+  now: Date,
+): Promise<void> {
   const userId = caller.id;
   const outcome = stopAdviceFor(answers) ? 'stopped' : 'plan_created';
   const { version, catalog } = await latestCatalog(db);
@@ -29,6 +34,10 @@ export async function takeIntake(db: Database, caller: Caller, { id, answers }: 
     const today = localDateIn(caller.timezone, now);
     const startDate = hasAccess(await readEntitlement(tx, userId), now) ? today : null;
     const exerciseIdsByDay = chooseExercises(catalog, answers);
-    await replaceCurrentPlan(tx, { userId, intakeId: id, contentVersion: version, startDate, exerciseIdsByDay }, today);
+    await replaceCurrentPlan(
+      tx,
+      { userId, intakeId: id, contentVersion: version, startDate, exerciseIdsByDay },
+      today,
+    );
   });
 }

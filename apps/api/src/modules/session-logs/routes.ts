@@ -19,7 +19,8 @@ export const sessionLogRoutes: Routes = async (app) => {
       },
     },
     async ({ caller, params, body }, reply) => {
-      if (params.id !== body.id) throw new Refusal(400, 'invalid_request', "The path must name the log's own id.");
+      if (params.id !== body.id)
+        throw new Refusal(400, 'invalid_request', "The path must name the log's own id.");
       if (!(await saveLog(caller.id, body))) throw notFound('This session belongs to none of your plans.');
       return reply.status(204).send();
     },

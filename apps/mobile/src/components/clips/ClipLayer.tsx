@@ -34,7 +34,9 @@ export function ClipLayer({ videoKey, playback }: ClipLayerProps): ReactElement 
     <View
       testID={playback ? 'clip-active' : undefined}
       {...{ dataSet: { videoKey } }}
-      {...(playback ? { accessible: true, role: 'img', 'aria-label': playback.label } : { 'aria-hidden': true })}
+      {...(playback
+        ? { accessible: true, role: 'img', 'aria-label': playback.label }
+        : { 'aria-hidden': true })}
       className={`pointer-events-none absolute bottom-0 left-0 right-0 top-0 ${playback ? 'opacity-100' : 'opacity-0'}`}
     >
       <View aria-hidden className="flex-1" style={playback?.mirrored ? MIRROR : undefined}>

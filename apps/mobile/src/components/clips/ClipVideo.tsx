@@ -30,7 +30,14 @@ function rewind(player: VideoPlayer): void {
 }
 
 /** The app's one use of expo-video. */
-export function ClipVideo({ uri, playing, loop, restartToken, onEnd, onError }: ClipVideoProps): ReactElement {
+export function ClipVideo({
+  uri,
+  playing,
+  loop,
+  restartToken,
+  onEnd,
+  onError,
+}: ClipVideoProps): ReactElement {
   const player = useVideoPlayer(uri, keepQuiet);
 
   useEffect(() => setLoop(player, loop), [player, loop]);

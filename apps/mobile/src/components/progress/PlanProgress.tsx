@@ -25,7 +25,10 @@ export function PlanProgress({ plan, logs }: PlanProgressProps): ReactElement {
           </AppText>
           {latestRated ? (
             <AppText variant="display">
-              {latestRated.averagePain?.toFixed(1)} <AppText color="muted" className="font-normal">out of 10</AppText>
+              {latestRated.averagePain?.toFixed(1)}{' '}
+              <AppText color="muted" className="font-normal">
+                out of 10
+              </AppText>
             </AppText>
           ) : (
             <AppText>Rate your pain after a session, and it shows here.</AppText>

@@ -48,7 +48,11 @@ export function WeekBars({ weeks, highlightedWeek }: WeekBarsProps): ReactElemen
     <View>
       <View aria-hidden style={PLOT} className="absolute left-0 right-0 top-0">
         {SCALE_MARKS.map((mark) => (
-          <View key={mark} style={{ bottom: mark * POINT_HEIGHT }} className="absolute left-0 right-0 border-b border-line">
+          <View
+            key={mark}
+            style={{ bottom: mark * POINT_HEIGHT }}
+            className="absolute left-0 right-0 border-b border-line"
+          >
             <AppText variant="caption" color="muted">
               {mark}
             </AppText>

@@ -1,3 +1,4 @@
+import { useClipPrefetch } from '@/lib/clips/useClipPrefetch';
 import { useClockTurning } from '@/lib/hooks/clock';
 import { useIntakeRetries } from '@/lib/intake/delivery';
 import { useProgram } from '@/lib/query/useProgram';
@@ -6,5 +7,6 @@ import { useProgram } from '@/lib/query/useProgram';
 export function BackgroundTasks(): null {
   useClockTurning(useProgram().data?.entitlement.expiresAt ?? null);
   useIntakeRetries();
+  useClipPrefetch();
   return null;
 }

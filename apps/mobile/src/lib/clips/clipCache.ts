@@ -28,7 +28,11 @@ async function saveClip(videoKey: string): Promise<void> {
 }
 
 /** Drops every clip outside `keep`, then downloads what is missing of `download`, in that order. */
-export function fillClipCache(keep: readonly string[], download: readonly string[], signal: AbortSignal): Promise<void> {
+export function fillClipCache(
+  keep: readonly string[],
+  download: readonly string[],
+  signal: AbortSignal,
+): Promise<void> {
   return inTurn(async () => {
     if (signal.aborted) return;
     await keepOnly(keep);

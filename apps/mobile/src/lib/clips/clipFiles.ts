@@ -5,7 +5,11 @@ const folder = (): Directory => new Directory(Paths.cache, 'clips-v1');
 const clipFile = (name: string): File => new File(folder(), name);
 
 export async function listClipFiles(): Promise<string[]> {
-  return folder().exists ? folder().list().map(({ name }) => name) : [];
+  return folder().exists
+    ? folder()
+        .list()
+        .map(({ name }) => name)
+    : [];
 }
 
 /** An address that plays with no connection, or null when the clip is not on this phone. */

@@ -22,7 +22,9 @@ export function useClipPrefetch(): void {
   const job = useMemo(() => {
     if (!view) return null;
     const wanted = wantedClips(view.content, view.standing);
-    const thumbnails = Object.values(view.content.exercises).map(({ thumbnailKey }) => thumbnailUrl(thumbnailKey));
+    const thumbnails = Object.values(view.content.exercises).map(({ thumbnailKey }) =>
+      thumbnailUrl(thumbnailKey),
+    );
     return online
       ? { keep: wanted.all, download: downloadsFor(view, wanted, metered), thumbnails }
       : { keep: wanted.all, download: [], thumbnails: [] };
