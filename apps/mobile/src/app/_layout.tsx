@@ -1,3 +1,7 @@
 import '../global.css';
+import { startCrashReports } from '@/lib/services/crash/crashReports';
 
 export { AppShell as default } from '@/components/shell/AppShell';
+export { CrashScreen as ErrorBoundary } from '@/components/account/CrashScreen';
+
+startCrashReports();

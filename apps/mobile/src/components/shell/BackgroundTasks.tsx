@@ -2,11 +2,15 @@ import { useClipPrefetch } from '@/lib/clips/useClipPrefetch';
 import { useClockTurning } from '@/lib/hooks/clock';
 import { useIntakeRetries } from '@/lib/intake/delivery';
 import { useProgram } from '@/lib/query/useProgram';
+import { useReminderSchedule } from '@/lib/reminders/useReminderSchedule';
+import { useStatusReports } from '@/lib/subscription/useStatusReports';
 
 /** Mounted while someone is signed in, and afresh for each user. One hook for each job. */
 export function BackgroundTasks(): null {
   useClockTurning(useProgram().data?.entitlement.expiresAt ?? null);
   useIntakeRetries();
   useClipPrefetch();
+  useStatusReports();
+  useReminderSchedule();
   return null;
 }

@@ -1,0 +1,41 @@
+import IdCard from 'lucide-react-native/icons/id-card';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { AppText, Card, ConfirmSheet, Divider, ListRow } from '@/components/ui';
+import { useUserId } from '@/lib/auth/account';
+import { signOut } from '@/lib/auth/signOut';
+import { useUnsent } from '@/lib/stores/unsent';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+
+/** The account's id, Sign out and Delete account, for members and physiotherapists alike. */
+export function AccountCard(): ReactElement {
+  const userId = useUserId();
+  const unsent = useUnsent(({ logs }) => logs.length);
+  const [sheet, setSheet] = useState<'signOut' | 'delete'>();
+  const close = (): void => setSheet(undefined);
+
+  return (
+    <Card flush>
+      <ListRow icon={IdCard} title="Account id">
+        <AppText variant="small" color="muted" selectable>
+          {userId}
+        </AppText>
+      </ListRow>
+      <Divider />
+      <ListRow icon={LogOut} title="Sign out" onPress={unsent ? () => setSheet('signOut') : signOut} />
+      <Divider />
+      <ListRow icon={Trash} tone="danger" title="Delete account" onPress={() => setSheet('delete')} />
+      <ConfirmSheet
+        visible={sheet === 'signOut' && unsent > 0}
+        title={unsent === 1 ? '1 session is not sent yet' : `${unsent} sessions are not sent yet`}
+        text="What is unsent stays on this device, and is sent when you sign in here again."
+        confirmLabel="Sign out anyway"
+        cancelLabel="Stay signed in"
+        onConfirm={signOut}
+        onClose={close}
+      />
+      {sheet === 'delete' && <DeleteAccountSheet onClose={close} />}
+    </Card>
+  );
+}

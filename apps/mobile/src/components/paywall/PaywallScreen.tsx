@@ -1,0 +1,80 @@
+import { TRIAL_DAYS, type StoreProduct } from '@back-and-neck/domain';
+import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactElement } from 'react';
+import { LegalLinks } from '@/components/legal/LegalLinks';
+import { PlanIntro } from '@/components/plan/PlanIntro';
+import { AppText, Button, IconButton, Notice, Screen } from '@/components/ui';
+import { useCurrentPlan } from '@/lib/query/useCurrentPlan';
+import { useOffer, usePurchase } from '@/lib/subscription/usePurchase';
+import { NoPaymentNote } from './NoPaymentNote';
+import { OfferFallback } from './OfferFallback';
+import { PlanChoices } from './PlanChoices';
+import { priceLine, RENEWAL_TERMS } from './productWords';
+
+function leaveForToday(): void {
+  router.dismissTo('/');
+}
+
+export function PaywallScreen(): ReactElement {
+  const view = useCurrentPlan().data;
+  const offerQuery = useOffer();
+  const { run, pending, failure } = usePurchase();
+  const [picked, setPicked] = useState<StoreProduct>();
+  const offer = offerQuery.data;
+  const chosen = offer?.products.find(({ product }) => product === picked) ?? offer?.products[0];
+
+  const unlocked = view?.unlocked;
+  useEffect(() => {
+    if (unlocked) leaveForToday();
+  }, [unlocked]);
+
+  const footer = (failure || chosen) && (
+    <>
+      {!!failure && <Notice tone="danger" text={failure} alert />}
+      {offer && chosen && (
+        <>
+          <AppText variant="label" className="text-center">
+            {priceLine(chosen)}
+            <AppText variant="small" color="muted" className="font-normal">
+              {offer.withTrial ? ` after ${TRIAL_DAYS} days free` : ', starting today'}
+            </AppText>
+          </AppText>
+          <Button
+            label={offer.withTrial ? 'Start free trial' : 'Subscribe'}
+            busy={!!pending && pending !== 'restore'}
+            onPress={() =>
+              run({ kind: offer.withTrial ? 'startTrial' : 'subscribe', product: chosen.product })
+            }
+          />
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={view?.plan.startDate ? 'Keep moving' : 'Your plan is ready'}
+      trailing={<IconButton label="Close" icon={X} color="muted" onPress={leaveForToday} />}
+      footer={footer}
+    >
+      {view && <PlanIntro view={view} />}
+      {offer && chosen ? (
+        <PlanChoices products={offer.products} chosen={chosen.product} onChoose={setPicked} />
+      ) : (
+        <OfferFallback query={offerQuery} />
+      )}
+      <AppText variant="small" color="muted">
+        A subscription opens every session and consultation booking. {RENEWAL_TERMS}
+      </AppText>
+      <NoPaymentNote />
+      <Button
+        label="Restore purchases"
+        variant="secondary"
+        busy={pending === 'restore'}
+        onPress={() => run({ kind: 'restore' })}
+      />
+      <LegalLinks />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { StoreProduct } from '@back-and-neck/domain';
+import type { PricedProduct } from '@/lib/services/billing/types';
+
+export const PRODUCT_WORDS: Record<StoreProduct, { name: string; period: string; detail: string }> = {
+  monthly_early: {
+    name: 'Monthly',
+    period: 'month',
+    detail: 'Early member price, yours for as long as you stay subscribed',
+  },
+  monthly_standard: { name: 'Monthly', period: 'month', detail: 'Billed every month' },
+  annual: { name: 'Annual', period: 'year', detail: 'Billed once a year' },
+};
+
+export const RENEWAL_TERMS =
+  'It renews by itself at the same price unless you cancel at least 24 hours before the period ends. Cancel in your App Store or Google Play account.';
+
+export function priceLine({ product, price }: PricedProduct): string {
+  return `${price} a ${PRODUCT_WORDS[product].period}`;
+}

@@ -1,0 +1,55 @@
+import { hasAccess, type Entitlement } from '@back-and-neck/domain';
+import { router } from 'expo-router';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Lock from 'lucide-react-native/icons/lock';
+import { Fragment, useState, type ReactElement } from 'react';
+import { STORE_PAGES } from '@/components/account/storePages';
+import { Card, Divider, ListRow } from '@/components/ui';
+import { useClock } from '@/lib/hooks/clock';
+import { AnnualSheet } from './AnnualSheet';
+import { subscriptionWords } from './subscriptionWords';
+
+export function SubscriptionCard({ entitlement }: { entitlement: Entitlement }): ReactElement {
+  const { now } = useClock();
+  const [showsAnnual, setShowsAnnual] = useState(false);
+  const unlocked = hasAccess(entitlement, now);
+  const tone = unlocked && entitlement.status !== 'grace' ? 'success' : 'warning';
+
+  return (
+    <Card flush>
+      <ListRow icon={unlocked ? BadgeCheck : Lock} tone={tone} {...subscriptionWords(entitlement, now)} />
+      {!(unlocked && entitlement.product === 'annual') && (
+        <>
+          <Divider />
+          {unlocked ? (
+            <ListRow
+              icon={CalendarRange}
+              title="Annual plan"
+              detail="Pay once a year"
+              onPress={() => setShowsAnnual(true)}
+            />
+          ) : (
+            <ListRow
+              icon={CalendarRange}
+              title="See plans"
+              detail="Monthly or annual"
+              onPress={() => router.push('/paywall')}
+            />
+          )}
+        </>
+      )}
+      {entitlement.product &&
+        STORE_PAGES.map(({ label, open }) => (
+          <Fragment key={label}>
+            <Divider />
+            <ListRow icon={ExternalLink} title={label} onPress={open} />
+          </Fragment>
+        ))}
+      {showsAnnual && (
+        <AnnualSheet losesEarlyPrice={entitlement.cohortEarly} onClose={() => setShowsAnnual(false)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { reminderDates } from '@back-and-neck/domain';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { onSignOut } from '@/lib/auth/account';
+import { useClock } from '@/lib/hooks/clock';
+import { useProgram } from '@/lib/query/useProgram';
+import { reportCrash } from '@/lib/services/crash/crashReports';
+import { pushService } from '@/lib/services/push/pushService';
+import { usePushPermission } from './usePushPermission';
+
+onSignOut(pushService.cancelAll);
+
+/** Keeps the phone's reminders true to the program. `useClock` changes on each return to the app. */
+export function useReminderSchedule(): void {
+  const program = useProgram().data;
+  const permission = usePushPermission();
+  const { now: lastLook } = useClock();
+
+  useEffect(() => {
+    if (!program || !permission) return;
+    const dates = permission === 'granted' ? reminderDates(program, new Date()) : [];
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    pushService.scheduleDaily(program.account.reminderSlot, timeZone, dates).catch(reportCrash);
+  }, [program, permission, lastLook]);
+
+  useEffect(() => pushService.onTap(() => router.navigate('/')), []);
+}

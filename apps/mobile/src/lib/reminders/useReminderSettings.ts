@@ -1,0 +1,56 @@
+import { accountSchema, type AccountSettings } from '@back-and-neck/domain';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import * as z from 'zod';
+import { callApi } from '@/lib/api/client';
+import { messageOf } from '@/lib/api/problem';
+import { useUserId } from '@/lib/auth/account';
+import { queryClient } from '@/lib/query/client';
+import { patchProgram } from '@/lib/query/programCache';
+import { readRecord, userKey, writeRecord } from '@/lib/storage/records';
+import { askPushPermission } from './usePushPermission';
+
+interface ReminderSettings {
+  save: (settings: AccountSettings) => void;
+  /** What is on its way to the server, to show at once. */
+  saving: AccountSettings | undefined;
+  failure: string | undefined;
+}
+
+const decidedKey = (userId: string): string => userKey(userId, 'reminders-decided');
+
+/** Whether the member has said yes or no to reminders on this device. Undefined while it is read. */
+export function useRemindersDecided(): boolean | undefined {
+  const key = decidedKey(useUserId());
+  return useQuery({ queryKey: [key], queryFn: async () => !!(await readRecord(key, z.boolean())) }).data;
+}
+
+export function markRemindersDecided(userId: string): void {
+  queryClient.setQueryData([decidedKey(userId)], true);
+  // On a full disk the offer shows once more, which does no harm.
+  writeRecord(decidedKey(userId), true).catch(() => undefined);
+}
+
+/** The wish is saved even when permission is denied, so that allowing it in Settings is all that is left. */
+export function useReminderSettings(onSaved?: (isBlocked: boolean) => void): ReminderSettings {
+  const userId = useUserId();
+  const { mutate, isPending, variables, error } = useMutation({
+    scope: { id: 'reminder-settings' },
+    mutationFn: async (settings: AccountSettings) => {
+      const isBlocked = !!settings.reminderEnabled && (await askPushPermission()) === 'denied';
+      const account = await callApi('PATCH', '/account', {
+        body: settings,
+        reply: accountSchema,
+        asUser: userId,
+      });
+      markRemindersDecided(userId);
+      await patchProgram((program) => ({ ...program, account }), userId);
+      return isBlocked;
+    },
+    onSuccess: onSaved,
+  });
+  return {
+    save: mutate,
+    saving: isPending ? variables : undefined,
+    failure: error ? messageOf(error) : undefined,
+  };
+}

@@ -1,0 +1,59 @@
+import { reminderMoment } from '@back-and-neck/domain';
+import * as Notifications from 'expo-notifications';
+import type { PushService } from './types';
+
+const CHANNEL_ID = 'reminders';
+// It shows on the lock screen, so it says nothing about anybody's health.
+const CONTENT = { title: 'A few minutes for you', body: "Today's session is ready when you are." };
+
+let lastRun: Promise<unknown> = Promise.resolve();
+
+async function keepOnly(wanted: Map<string, Date>): Promise<void> {
+  const scheduled = (await Notifications.getAllScheduledNotificationsAsync()).map(
+    ({ identifier }) => identifier,
+  );
+  for (const identifier of scheduled) {
+    if (!wanted.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  for (const [identifier, date] of wanted) {
+    if (scheduled.includes(identifier) || date <= new Date()) continue;
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: CONTENT,
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
+    });
+  }
+}
+
+/** One run at a time, so that a slow run can't bring back what a later one cancelled. */
+function reconcile(wanted: Map<string, Date>): Promise<void> {
+  const run = lastRun.then(() => keepOnly(wanted));
+  lastRun = Promise.allSettled([run]);
+  return run;
+}
+
+/** A daily trigger can't skip a done day, so each date gets a trigger of its own. */
+export const pushService: PushService = {
+  getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+  async requestPermission() {
+    // Android 13 prompts only once a channel exists. On iOS this does nothing.
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: 'Daily reminder',
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+    return (await Notifications.requestPermissionsAsync()).status;
+  },
+  getToken: async () => null,
+  scheduleDaily: (slot, timezone, dates) =>
+    reconcile(new Map(dates.map((date) => [`${date} ${slot} ${timezone}`, reminderMoment(date, slot)]))),
+  cancelAll: () => reconcile(new Map()),
+  onTap(listener) {
+    const handleTap = (): void => {
+      Notifications.clearLastNotificationResponse();
+      listener();
+    };
+    if (Notifications.getLastNotificationResponse()) handleTap();
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleTap);
+    return () => subscription.remove();
+  },
+};

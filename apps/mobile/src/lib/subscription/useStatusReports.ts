@@ -1,0 +1,28 @@
+import { hasAccess } from '@back-and-neck/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useUserId } from '@/lib/auth/account';
+import { useClock } from '@/lib/hooks/clock';
+import { useProgram } from '@/lib/query/useProgram';
+import { billingService } from '@/lib/services/billing/billingService';
+import { recordPurchase } from './recordPurchase';
+
+/** The phone's clock may reach the renewal a little before the store's or the server's. */
+const RENEWAL_RETRY_MS = 30_000;
+
+/** Tells the server what the store says: at the start, on return to the app or the network, and when a period ends. */
+export function useStatusReports(): void {
+  const userId = useUserId();
+  const entitlement = useProgram().data?.entitlement;
+  const { now } = useClock();
+  const isRenewalDue = !!entitlement?.willRenew && !hasAccess(entitlement, now);
+  useQuery({
+    queryKey: ['store-status', userId, isRenewalDue],
+    enabled: !!entitlement,
+    staleTime: 0,
+    refetchInterval: isRenewalDue && RENEWAL_RETRY_MS,
+    queryFn: async () => {
+      const report = await billingService.getStatus();
+      return report && recordPurchase(userId, report);
+    },
+  });
+}
