@@ -6,3 +6,5 @@ export { callRoutes } from './calls/routes';
 export { authRoutes } from './auth/routes';
 export { programRoutes } from './program/routes';
 export { sessionLogRoutes } from './session-logs/routes';
+export { entitlementRoutes } from './entitlements/routes';
+export { accountRoutes } from './account/routes';

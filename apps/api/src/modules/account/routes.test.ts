@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { someAnswers, someLog } from '../../../../../packages/domain/test/builders';
+import { startTestServer, type TestServer, type TestUser } from '../../../test/harness';
+import { reportPurchase } from '../../../test/purchases';
+
+let server: TestServer;
+beforeEach(async () => {
+  server = await startTestServer();
+});
+afterEach(() => server.close());
+
+/** Every row of every table, found from the database's own catalog, as "table: row". */
+async function allRows(): Promise<string[]> {
+  const tables = await server.db.execute<{ name: string }>(
+    sql`select tablename as name from pg_tables where schemaname = 'public'`,
+  );
+  const found = [];
+  for (const { name } of tables.rows) {
+    const { rows } = await server.db.execute<{ digest: string }>(
+      sql`select md5(t::text) as digest from ${sql.identifier(name)} t`,
+    );
+    found.push(...rows.map(({ digest }) => `${name}: ${digest}`));
+  }
+  return found.sort();
+}
+
+const tablesOf = (rows: string[]) => [...new Set(rows.map((row) => row.split(':')[0]))];
+
+async function openSlot(physio: TestUser, startsAt: string): Promise<string> {
+  await physio.post('/availability', { startsAt });
+  return (await physio.get('/agenda')).json().slots.at(-1).id;
+}
+
+async function memberWithHistory(slotId: string) {
+  const member = await server.member();
+  await reportPurchase(member);
+  const { planContent } = (
+    await member.post('/intakes', { id: randomUUID(), answers: someAnswers() })
+  ).json();
+  const painEvent = {
+    id: randomUUID(),
+    exerciseId: 'chin-tuck',
+    replacementId: null,
+    at: '2027-03-01T09:01:00.000Z',
+  };
+  const log = someLog({ planId: planContent.planId, painEvents: [painEvent] });
+  const upload = () => member.put(`/session-logs/${log.id}`, log);
+  await upload();
+  await member.post('/intakes', { id: randomUUID(), answers: someAnswers({ location: 'both' }) });
+  await member.post('/bookings', { slotId, displayName: 'A name' });
+  return { member, upload };
+}
+
+describe('deleting an account', () => {
+  it("leaves no row of that member in any table, and every other member's rows unchanged", async () => {
+    const physio = await server.physio();
+    const other = await memberWithHistory(await openSlot(physio, '2027-03-16T16:00:00.000Z'));
+    const slotId = await openSlot(physio, '2027-03-16T17:00:00.000Z');
+    // The count of seats taken names nobody, and must outlive the account.
+    const namedRows = async () => (await allRows()).filter((row) => !row.startsWith('cohorts:'));
+    const before = await namedRows();
+
+    const { member, upload } = await memberWithHistory(slotId);
+    expect(tablesOf((await namedRows()).filter((row) => !before.includes(row))).sort()).toEqual([
+      'bookings',
+      'entitlements',
+      'intakes',
+      'pain_events',
+      'plan_days',
+      'plans',
+      'session_logs',
+      'sign_ins',
+      'users',
+    ]);
+    expect((await member.delete('/account')).statusCode).toBe(204);
+    expect((await upload()).statusCode).toBe(401);
+
+    expect(await namedRows()).toEqual(before);
+    expect((await other.member.get('/consultations')).json().physios[0].slots).toMatchObject([
+      { id: slotId },
+    ]);
+  });
+
+  it('works for a physiotherapist, whose member sees the booking cancelled', async () => {
+    const physio = await server.physio();
+    const { member } = await memberWithHistory(await openSlot(physio, '2027-03-16T16:00:00.000Z'));
+    expect((await physio.delete('/account')).statusCode).toBe(204);
+    expect((await member.get('/consultations')).json()).toMatchObject({
+      physios: [],
+      bookings: [{ status: 'cancelled', withName: null }],
+    });
+  });
+});
+
+describe('account settings', () => {
+  it("change only what is named, and only the caller's", async () => {
+    const [member, other] = [await server.member(), await server.member()];
+    await member.patch('/account', { reminderEnabled: true });
+    expect((await member.patch('/account', { reminderSlot: 'evening' })).json()).toEqual({
+      id: member.id,
+      role: 'member',
+      displayName: null,
+      reminderEnabled: true,
+      reminderSlot: 'evening',
+      timezone: 'Europe/Berlin',
+    });
+    expect((await other.get('/program')).json().account).toMatchObject({
+      reminderEnabled: false,
+      reminderSlot: 'morning',
+    });
+  });
+
+  it('give nobody a role, and refuse what they do not know', async () => {
+    const member = await server.member();
+    const before = await allRows();
+    for (const body of [
+      { role: 'physio' },
+      { reminderEnabled: true, role: 'physio' },
+      { reminderSlot: 'night' },
+      {},
+    ]) {
+      expect((await member.patch('/account', body)).statusCode).toBe(400);
+    }
+    expect(await allRows()).toEqual(before);
+  });
+});
