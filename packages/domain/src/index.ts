@@ -26,5 +26,6 @@ export * from './plan/standing';
 export * from './plan/tips';
 export * from './plan/today';
 export * from './plan/weeks';
+export * from './player';
 export * from './sessions/log';
 export * from './sessions/metrics';
