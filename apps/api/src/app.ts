@@ -10,8 +10,9 @@ import type { Store } from './db/database';
 import { storedSecret } from './db/secret';
 import { ACCOUNTS_AN_ADDRESS, BODY_LIMIT_BYTES, limitRate } from './http/limits';
 import { loggerOptions, logReply, type LogStream } from './http/logging';
+import { describeApi } from './http/openapi';
 import { replyWithProblem } from './http/problems';
-import { protect } from './http/protect';
+import { protect, type PhoneAccess } from './http/protect';
 import { notFound } from './http/refusal';
 import { serveWebApp } from './http/web-app';
 import * as modules from './modules';
@@ -22,14 +23,22 @@ export interface AppParts {
   store: Store;
   clock: Clock;
   logStream?: LogStream;
+  phone?: PhoneAccess;
 }
 
 /** Builds the app without listening. Whoever opened the store closes it. */
-export async function buildApp({ config, store, clock, logStream }: AppParts): Promise<FastifyInstance> {
+export async function buildApp({
+  config,
+  store,
+  clock,
+  logStream,
+  phone,
+}: AppParts): Promise<FastifyInstance> {
   const app = Fastify({
     logger: loggerOptions(config, logStream),
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
+    https: phone?.tls ?? null,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 30_000,
     // Loading the content on a first start takes longer than Fastify allows a plugin.
@@ -53,11 +62,12 @@ export async function buildApp({ config, store, clock, logStream }: AppParts): P
   await app.register(rateLimit, { global: false });
   await app.register(websocket, { options: { maxPayload: BODY_LIMIT_BYTES } });
   app.addHook('onRequest', limitRate(app, config.REQUESTS_PER_MINUTE * ACCOUNTS_AN_ADDRESS));
-  await protect(app);
+  await protect(app, phone);
   await serveWebApp(app);
   app.addHook('onRequest', requireSignIn(app));
   app.addHook('onResponse', logReply);
 
+  await describeApi(app);
   for (const routes of Object.values<Routes>(modules)) await app.register(routes);
   return app;
 }

@@ -11,7 +11,8 @@ const program = new Command('back-and-neck').description(
 program
   .command('serve', { isDefault: true })
   .description('run the server and the web app, set up by environment variables')
-  .action(() => serve(readConfig(process.env)));
+  .option('--phone', 'serve a phone on the same network, by invitation', false)
+  .action(({ phone }: { phone: boolean }) => serve(readConfig(process.env), phone));
 
 try {
   await program.parseAsync();

@@ -29,7 +29,7 @@ const pemKey = z.string().transform((text, context) => {
 const settingsSchema = z.object({
   NODE_ENV: z.string().optional(),
   PORT: z.coerce.number('Expected a port number').int().min(0).max(65_535).default(3000),
-  HOST: z.string().default('0.0.0.0'),
+  HOST: z.string().optional(),
   PUBLIC_URL: secureUrl
     .refine((url) => URL.canParse(url) && new URL(url).pathname === '/', 'Leave out the path')
     .transform((url) => new URL(url).origin)

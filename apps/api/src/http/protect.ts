@@ -1,7 +1,16 @@
 import { APP_SCHEME } from '@back-and-neck/domain';
 import helmet from '@fastify/helmet';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { requireInvitation } from './invitation';
+import type { Guard } from './limits';
 import { Refusal } from './refusal';
+
+/** Local mode, opened to phones on the network. */
+export interface PhoneAccess {
+  address: string;
+  invitation: string;
+  tls: { key: string; cert: string };
+}
 
 const LOOPBACK_NAMES = ['localhost', '127.0.0.1'];
 
@@ -11,15 +20,15 @@ export function originOf(request: FastifyRequest): string {
 }
 
 /** Local mode lets anybody in by name, so no other site may reach it through the browser. */
-async function refuseOtherSites(request: FastifyRequest): Promise<void> {
-  const { origin } = request.headers;
-  const isOwnOrigin = origin === undefined || origin === `${request.protocol}://${request.host}`;
-  if (!isOwnOrigin || !LOOPBACK_NAMES.includes(request.hostname)) {
-    throw new Refusal(403, 'not_local', 'This server answers only its own pages, at localhost.');
-  }
+function refuseOtherSites(hostNames: string[]): Guard {
+  return async ({ headers: { origin }, protocol, host, hostname }) => {
+    if (!hostNames.includes(hostname) || (origin !== undefined && origin !== `${protocol}://${host}`)) {
+      throw new Refusal(403, 'not_local', `This server answers only its own pages, at ${hostNames[0]}.`);
+    }
+  };
 }
 
-export async function protect(app: FastifyInstance): Promise<void> {
+export async function protect(app: FastifyInstance, phone?: PhoneAccess): Promise<void> {
   const { production } = app.config;
   await app.register(helmet, {
     contentSecurityPolicy: {
@@ -48,5 +57,6 @@ export async function protect(app: FastifyInstance): Promise<void> {
     reply.header('cache-control', 'no-store');
     reply.header('permissions-policy', 'camera=(self), microphone=(self), geolocation=()');
   });
-  if (!production) app.addHook('onRequest', refuseOtherSites);
+  if (!production) app.addHook('onRequest', refuseOtherSites(phone ? [phone.address] : LOOPBACK_NAMES));
+  if (phone) app.addHook('onRequest', requireInvitation(phone.invitation));
 }

@@ -33,7 +33,7 @@ function page(title: string, body: string): (reply: FastifyReply) => FastifyRepl
 
 // With no action, the form posts to the page's own address, which names the attempt.
 export const sendLocalSignInPage = page(
-  'Sign in on this computer',
+  'Local sign-in',
   `<p>Choose any name. Use the same one next time to get back to your plan.</p>
 <form method="post">
 <label for="name">Account name</label>
