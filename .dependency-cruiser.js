@@ -1,5 +1,3 @@
-import { resolve } from 'node:path';
-
 const APP = '^apps/mobile/src';
 const API = '^apps/api/src';
 const library = (...names) => `node_modules/(${names.join('|')})/`;
@@ -53,7 +51,7 @@ export default {
     doNotFollow: { path: ['node_modules', '/test/'] },
     exclude: { path: ['\\.test\\.tsx?$', '^apps/[^/]+/dist/'] },
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: resolve('apps/mobile/tsconfig.json') },
+    webpackConfig: { fileName: 'scripts/import-aliases.js' },
     enhancedResolveOptions: {
       exportsFields: ['exports'],
       conditionNames: ['import', 'require', 'node', 'default', 'types'],

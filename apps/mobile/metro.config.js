@@ -5,6 +5,6 @@ const { withNativeWind } = require('nativewind/metro');
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: path.join(__dirname, 'src/global.css'),
   configPath: path.join(__dirname, 'tailwind.config.js'),
-  typescriptEnvPath: path.join(__dirname, 'nativewind-env.d.ts'),
+  disableTypeScriptGeneration: true,
   inlineRem: 16,
 });

@@ -1,0 +1,60 @@
+// Installs the product from a tarball and from a git URL, and uses each outside the checkout.
+import assert from 'node:assert/strict';
+import { execFileSync, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import type { IntakeReply, MediaLink } from '@back-and-neck/domain';
+import { whenReady } from '../apps/api/test/process';
+import { jsonOf, signInLocally } from '../apps/api/test/sign-in';
+import { someAnswers } from '../packages/domain/test/builders';
+
+const scratch = mkdtempSync(join(tmpdir(), 'back-and-neck-'));
+
+function npm(cwd: string, ...args: string[]): string {
+  return execFileSync('npm', [...args, '--loglevel=error'], {
+    cwd,
+    encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+}
+
+async function useProduct(origin: string): Promise<void> {
+  const page = await (await fetch(origin)).text();
+  const script = await fetch(origin + /<script src="([^"]+)"/.exec(page)?.[1]);
+  assert.match(String(script.headers.get('content-type')), /javascript/);
+
+  const { token } = await signInLocally(origin, 'member');
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+  const body = JSON.stringify({ id: randomUUID(), answers: someAnswers() });
+  const { planContent } = await jsonOf<IntakeReply>(
+    fetch(`${origin}/intakes`, { method: 'POST', headers, body }),
+  );
+  assert.equal(planContent?.days.length, 28);
+
+  const first = planContent.exercises[String(planContent.days[0]?.exerciseIds[0])];
+  const { url } = await jsonOf<MediaLink>(fetch(`${origin}/media/${first?.videoKey}`, { headers }));
+  assert.equal((await fetch(origin + url)).headers.get('content-type'), 'video/mp4');
+}
+
+async function installAndUse(name: string, source: string): Promise<void> {
+  const [prefix, cwd] = [join(scratch, name), join(scratch, `${name}-elsewhere`)];
+  mkdirSync(cwd);
+  npm(scratch, 'install', '--global', '--prefix', prefix, source);
+  const command = join(prefix, 'bin/back-and-neck');
+  const options = { cwd, env: { PATH: process.env.PATH, PORT: '0' } };
+  const server = await whenReady(spawn(command, options));
+  await useProduct(server.origin).finally(server.stop);
+  assert.match(execFileSync(command, ['admin', '--help'], options).toString(), /publish/);
+  console.log(`The ${name} install works`);
+}
+
+try {
+  const tarball = npm('.', 'pack', '--pack-destination', scratch).trim().split('\n').at(-1);
+  await installAndUse('tarball', join(scratch, String(tarball)));
+  await installAndUse('git', `git+${pathToFileURL('.').href}`);
+} finally {
+  rmSync(scratch, { recursive: true });
+}
