@@ -5,3 +5,4 @@ export { loadContent, type LoadedContent } from './load';
 export type { MediaFile } from './media';
 export { writeReviewRecord } from './review';
 export { folderStamp } from './stamp';
+export { renderReviewSheet } from './review-sheet/sheet';

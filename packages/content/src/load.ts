@@ -17,6 +17,8 @@ import { readReviewRecord } from './review';
 export interface LoadedContent {
   catalog: Catalog;
   media: MediaFile[];
+  /** By exercise id. They are for the reviewer, and are not published. */
+  sources: Record<string, ExerciseFile['source']>;
   warnings: ContentIssue[];
 }
 
@@ -60,5 +62,6 @@ export function loadContent(dir: string): LoadedContent {
   const { review } = record.value;
   if (review?.digest === contentDigest(catalog)) catalog.review = contentReviewSchema.parse(review);
   else if (review) warnings.push({ ...record.placeOf(['review', 'digest']), message: STALE_REVIEW });
-  return { catalog, media: complete.flatMap(({ media }) => media), warnings };
+  const sources = Object.fromEntries(exercises.map(({ value }) => [value.id, value.source]));
+  return { catalog, media: complete.flatMap(({ media }) => media), sources, warnings };
 }
