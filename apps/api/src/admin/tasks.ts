@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { Database } from '../db/database';
 import { publishContent } from '../modules/content/publish';
 import { catalogOfVersion, latestVersion } from '../modules/content/queries';
-import { grantAccess } from '../modules/entitlements/queries';
+import { grantAccess } from '../modules/entitlements/access';
 import { OperatorError } from '../operator-error';
 import { loadFolder, warningLines } from './content-folder';
 import { accountExists, makePhysio } from './queries';
