@@ -8,3 +8,5 @@ export { programRoutes } from './program/routes';
 export { sessionLogRoutes } from './session-logs/routes';
 export { entitlementRoutes } from './entitlements/routes';
 export { accountRoutes } from './account/routes';
+export { mediaRoutes } from './media/routes';
+export { adminChannel } from '../admin/channel';

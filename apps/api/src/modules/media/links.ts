@@ -26,5 +26,7 @@ export function isLinkValid(secret: Uint8Array, key: string, proof: LinkProof, n
   const { expires = '', signature = '' } = proof;
   const expected = Buffer.from(sign(secret, key, expires));
   const given = Buffer.from(signature);
-  return given.length === expected.length && timingSafeEqual(given, expected) && now.getTime() < Number(expires);
+  return (
+    given.length === expected.length && timingSafeEqual(given, expected) && now.getTime() < Number(expires)
+  );
 }

@@ -8,7 +8,11 @@ import { mediaSize, readMediaPart } from './queries';
 /** A drawn clip takes one query, and long footage never sits in memory whole. */
 const PART_BYTES = 256 * 1024;
 
-async function* partsOf(db: Database, key: string, { start, end }: parseRange.Range): AsyncGenerator<Uint8Array> {
+async function* partsOf(
+  db: Database,
+  key: string,
+  { start, end }: parseRange.Range,
+): AsyncGenerator<Uint8Array> {
   for (let at = start; at <= end; at += PART_BYTES) {
     yield await readMediaPart(db, key, at, Math.min(PART_BYTES, end + 1 - at));
   }
@@ -37,6 +41,11 @@ export async function sendMedia(
   if (size === null) throw notFound();
   const range = wantedRange(reply, size);
   return reply
-    .headers({ ...headers, 'accept-ranges': 'bytes', 'content-length': range.end + 1 - range.start, etag: `"${key}"` })
+    .headers({
+      ...headers,
+      'accept-ranges': 'bytes',
+      'content-length': range.end + 1 - range.start,
+      etag: `"${key}"`,
+    })
     .send(Readable.from(partsOf(db, key, range), { objectMode: false }));
 }
