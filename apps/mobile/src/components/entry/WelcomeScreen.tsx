@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Point } from '@/components/shared/Point';
 import { AppText, Button, Notice, Screen } from '@/components/ui';
+import { DISCLAIMER } from '@/constants/disclaimer';
 import { acceptDisclaimer } from '@/lib/auth/account';
 import { BrandHeader } from './BrandHeader';
 import { ConsentBox } from './ConsentBox';
@@ -29,10 +30,7 @@ export function WelcomeScreen(): ReactElement {
         text="Six questions, then one short session a day."
       />
       <Point icon={Feather} title="At your own pace" text="If a movement hurts, one tap eases or skips it." />
-      <AppText className="mt-1">
-        This program gives information and support. It does not replace medical diagnosis, advice or
-        treatment. Talk to your doctor before you start, above all if you have a condition or an injury.
-      </AppText>
+      <AppText className="mt-1">{DISCLAIMER}</AppText>
       <Notice
         tone="warning"
         icon={TriangleAlert}

@@ -4,6 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ClipStage } from '@/components/clips/ClipStage';
 import { AppText, IconButton } from '@/components/ui';
 
 export function ExerciseClip({
@@ -16,7 +17,7 @@ export function ExerciseClip({
   const [playing, setPlaying] = useState(!useReducedMotion());
   return (
     <View className="overflow-hidden rounded-lg">
-      <View
+      <ClipStage
         videoKey={showsMistake ? exercise.mistakeVideoKey : exercise.videoKey}
         label={`${exercise.title}: ${showsMistake ? 'the common mistake' : 'demonstration'}`}
         playing={playing}

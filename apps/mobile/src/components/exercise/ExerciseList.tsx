@@ -2,6 +2,7 @@ import { describeDose, needsGentleCare, outlineOfDay, type Exercise } from '@bac
 import Feather from 'lucide-react-native/icons/feather';
 import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { ExerciseThumbnail } from '@/components/clips/ExerciseThumbnail';
 import { Button, Divider, ListRow, Tag } from '@/components/ui';
 import type { PlanView } from '@/lib/query/useCurrentPlan';
 import { ExerciseSheet } from './ExerciseSheet';
@@ -34,7 +35,7 @@ export function ExerciseList({
           <ListRow
             title={exercise.title}
             detail={describeDose(exercise)}
-            leading={<View />}
+            leading={<ExerciseThumbnail exercise={exercise} />}
             onPress={() => setOpened(exercise)}
           >
             {isGentle(exercise) && <Tag label="Go gently" tone="warning" icon={Feather} />}

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ExerciseList } from '@/components/exercise/ExerciseList';
 import { REST_ADVICE } from '@/components/plan/dayNote';
+import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { AppText, Button, Glyph, Notice } from '@/components/ui';
 import type { PlanView } from '@/lib/query/useCurrentPlan';
 import { CatchUpOffer } from './CatchUpOffer';
@@ -44,6 +45,7 @@ export function ActiveDay({ view, done }: { view: PlanView; done: boolean }): Re
       {restAdvised && <Notice icon={Moon} text={REST_ADVICE} />}
       {done && dayNumber < PLAN_DAYS && <TomorrowPreview content={view.content} dayNumber={dayNumber + 1} />}
       <CatchUpOffer view={view} />
+      <ReminderOffer />
       {!!tip && <Notice icon={Lightbulb} title="Today’s tip" text={tip} />}
     </>
   );

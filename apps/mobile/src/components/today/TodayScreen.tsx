@@ -1,5 +1,6 @@
 import { todayMode } from '@back-and-neck/domain';
 import type { ReactElement } from 'react';
+import { OfflineReadyLine } from '@/components/clips/OfflineReadyLine';
 import { writtenDate } from '@/components/plan/planWords';
 import { ReviewLine } from '@/components/plan/ReviewLine';
 import { QueryFallback } from '@/components/shared/QueryFallback';
@@ -22,6 +23,7 @@ function PlanToday({ view }: { view: PlanView }): ReactElement {
       ) : (
         <>
           <ActiveDay view={view} done={mode === 'done'} />
+          <OfflineReadyLine view={view} />
         </>
       )}
       <ReviewLine review={view.content.review} />

@@ -1,6 +1,7 @@
 import { outlineOfDay, type PlanContent } from '@back-and-neck/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ExerciseThumbnail } from '@/components/clips/ExerciseThumbnail';
 import { daySummary } from '@/components/plan/planWords';
 import { AppText, Card } from '@/components/ui';
 
@@ -24,7 +25,7 @@ export function TomorrowPreview({
       </View>
       <View aria-hidden className="flex-row gap-2 overflow-hidden">
         {day.exercises.slice(0, PICTURES_SHOWN).map((exercise, index) => (
-          <View />
+          <ExerciseThumbnail key={index} exercise={exercise} />
         ))}
       </View>
     </Card>
