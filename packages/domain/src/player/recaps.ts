@@ -1,4 +1,4 @@
-import { PLAN_DAYS, PLAN_WEEKS, WEEK_DAYS } from '../plan/weeks';
+import { PLAN_WEEKS, WEEK_DAYS } from '../plan/weeks';
 import type { SessionLog } from '../sessions/log';
 import { weeklyFigures, type WeekFigures } from '../sessions/metrics';
 
@@ -71,8 +71,6 @@ const CLOSING_WORDS: Record<PainTrend, string> = {
 /** Week 1 beside week 4. It reports the ratings, and claims no cause. */
 export function planRecap(planId: string, logs: readonly SessionLog[]): Recap {
   const weeks = weeklyFigures(planId, logs);
-  const daysDone = weeks.reduce((sum, week) => sum + week.daysDone, 0);
   const [trend, pain] = comparePain(weeks[0], weeks.at(-1));
-  const days = daysDone ? [`You moved on ${daysDone} of ${PLAN_DAYS} days.`] : [];
-  return { title: 'Your four weeks', lines: [...days, pain, CLOSING_WORDS[trend]], trend };
+  return { title: 'Your four weeks', lines: [pain, CLOSING_WORDS[trend]], trend };
 }

@@ -4,11 +4,13 @@ import { useIntakeRetries } from '@/lib/intake/delivery';
 import { useProgram } from '@/lib/query/useProgram';
 import { useReminderSchedule } from '@/lib/reminders/useReminderSchedule';
 import { useStatusReports } from '@/lib/subscription/useStatusReports';
+import { useLogDelivery } from '@/lib/sync/sessionLogs';
 
 /** Mounted while someone is signed in, and afresh for each user. One hook for each job. */
 export function BackgroundTasks(): null {
   useClockTurning(useProgram().data?.entitlement.expiresAt ?? null);
   useIntakeRetries();
+  useLogDelivery();
   useClipPrefetch();
   useStatusReports();
   useReminderSchedule();

@@ -1,0 +1,77 @@
+import { exerciseAt, suggestsHelp } from '@back-and-neck/domain';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { AppText, Button, IconButton, Screen } from '@/components/ui';
+import { keepScreenOn } from '@/lib/services/wakeLock';
+import { tellPlayer } from '@/lib/stores/player';
+import { ExerciseNotes } from './ExerciseNotes';
+import { MistakePanel } from './MistakePanel';
+import { PainAdvice } from './PainAdvice';
+import { PlayerBar } from './PlayerBar';
+import { SessionClip } from './SessionClip';
+import { TimerPanel } from './TimerPanel';
+import { useSession } from './useSession';
+
+function MainButtons(): ReactElement {
+  return (
+    <View className="flex-row gap-3">
+      <Button label="It hurts" variant="danger" large className="flex-1" onPress={() => tellPlayer('hurt')} />
+      <Button label="Next" variant="success" large className="flex-1" onPress={() => tellPlayer('next')} />
+    </View>
+  );
+}
+
+export function ExerciseView(): ReactElement {
+  const { beats, showingMistake, advises, upNext } = useSession((session, library) => ({
+    beats: session.beats,
+    showingMistake: session.showingMistake,
+    advises:
+      session.notice?.kind === 'skipped' || (session.notice?.kind === 'eased' && suggestsHelp(session.log)),
+    upNext:
+      session.index + 1 < session.exerciseIds.length
+        ? `Next: ${exerciseAt(session, library, session.index + 1).title}`
+        : 'This is the last exercise',
+  }));
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => keepScreenOn(), []);
+  // Nobody is there to scroll, so each new clip must come into view by itself.
+  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [beats, showingMistake]);
+
+  return (
+    <Screen scrolls={false} footer={<MainButtons />}>
+      <PlayerBar />
+      <ScrollView ref={scroller} tabIndex={0} contentContainerClassName="pb-gutter">
+        {advises && !showingMistake && (
+          <View className="px-gutter pt-gutter">
+            <PainAdvice />
+          </View>
+        )}
+        <SessionClip crowded={advises} />
+        <View className="gap-3 px-gutter">
+          {showingMistake ? <MistakePanel /> : <TimerPanel />}
+          <View className="flex-row items-center gap-3">
+            <IconButton
+              label="Previous exercise"
+              icon={SkipBack}
+              outlined
+              onPress={() => tellPlayer('back')}
+            />
+            <Button
+              label={showingMistake ? 'Back to the exercise' : 'Common mistake'}
+              icon={showingMistake ? undefined : CircleAlert}
+              variant="secondary"
+              className="flex-1"
+              onPress={() => tellPlayer(showingMistake ? 'closeMistake' : 'showMistake')}
+            />
+          </View>
+          <AppText variant="section" color="muted" className="text-center">
+            {upNext}
+          </AppText>
+          <ExerciseNotes />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}

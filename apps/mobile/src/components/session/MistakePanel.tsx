@@ -1,0 +1,28 @@
+import { describeCountdown, exerciseAt, secondsLeft } from '@back-and-neck/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui';
+import { useSession } from './useSession';
+
+export function MistakePanel(): ReactElement {
+  const { mistake, fix } = useSession(exerciseAt);
+  const seconds = useSession(secondsLeft);
+  return (
+    <View
+      role="alert"
+      aria-live="assertive"
+      className="overflow-hidden rounded-xl border-2 border-red bg-white"
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 bg-red px-gutter py-2">
+        <AppText variant="title" color="white" heading={1}>
+          Avoid this
+        </AppText>
+        <AppText variant="row" color="white">{`Timer waits at ${describeCountdown(seconds)}`}</AppText>
+      </View>
+      <View className="gap-2 p-gutter">
+        <AppText variant="section">{mistake}</AppText>
+        <AppText variant="section" color="green">{`Instead: ${fix}`}</AppText>
+      </View>
+    </View>
+  );
+}

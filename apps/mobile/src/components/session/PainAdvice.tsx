@@ -1,0 +1,36 @@
+import { exerciseIn, suggestsHelp } from '@back-and-neck/domain';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import type { ReactElement } from 'react';
+import { Button, Notice } from '@/components/ui';
+import { goToConsult } from './exits';
+import { useSession } from './useSession';
+
+export const STOP_SIGNS =
+  'Stop altogether and see a doctor if you notice dizziness, new numbness or weakness, or pain spreading down an arm or a leg.';
+
+/** What to do after a skip or a third "It hurts". It never waits for a touch. */
+export function PainAdvice(): ReactElement | null {
+  const { skipped, needsHelp, exercising } = useSession(({ notice, log, stage }, library) => ({
+    skipped: notice?.kind === 'skipped' && exerciseIn(library, notice.exerciseId).title,
+    needsHelp: suggestsHelp(log),
+    exercising: stage === 'exercise',
+  }));
+  if (!skipped && !needsHelp) return null;
+  const skipTitle = skipped && `We skipped ${skipped}`;
+  const text = needsHelp
+    ? 'Several movements have hurt today. It is fine to stop. Please book a consultation or see a doctor.'
+    : 'It has no easier version. Rest, breathe slowly, and carry on only if the pain settles.';
+  return (
+    <Notice
+      tone="warning"
+      icon={HeartHandshake}
+      title={skipTitle || 'Time to ask for advice'}
+      text={text}
+      alert
+    >
+      {needsHelp && exercising && (
+        <Button label="Book a consultation" variant="secondary" onPress={goToConsult} />
+      )}
+    </Notice>
+  );
+}

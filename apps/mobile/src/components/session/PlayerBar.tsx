@@ -1,0 +1,46 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, IconButton } from '@/components/ui';
+import { tellPlayer } from '@/lib/stores/player';
+import { toggleVoice, useVoiceMute } from '@/lib/stores/voiceMute';
+import { LeaveSheet } from './LeaveSheet';
+import { useSession } from './useSession';
+
+function stepFill(step: number, current: number): string {
+  if (step === current) return 'bg-navy';
+  return step < current ? 'bg-leaf' : 'bg-line';
+}
+
+export function PlayerBar(): ReactElement {
+  const { index, exerciseIds } = useSession(({ index, exerciseIds }) => ({ index, exerciseIds }));
+  const muted = useVoiceMute((voice) => voice.muted);
+  const [leaving, setLeaving] = useState(false);
+
+  function askAboutLeaving(): void {
+    tellPlayer('pause');
+    setLeaving(true);
+  }
+
+  return (
+    <View className="bg-white pb-2">
+      <View className="flex-row items-center justify-between px-1 pt-1">
+        <IconButton label="Leave session" icon={X} onPress={askAboutLeaving} />
+        <AppText variant="section">{`${index + 1} of ${exerciseIds.length}`}</AppText>
+        <IconButton
+          label={muted ? 'Unmute spoken cues' : 'Mute spoken cues'}
+          icon={muted ? VolumeX : Volume2}
+          onPress={toggleVoice}
+        />
+      </View>
+      <View aria-hidden className="flex-row gap-1 px-gutter">
+        {exerciseIds.map((_, step) => (
+          <View key={step} className={`h-1.5 flex-1 rounded-full ${stepFill(step, index)}`} />
+        ))}
+      </View>
+      {leaving && <LeaveSheet onClose={() => setLeaving(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { STOP_INTENSITY } from '@back-and-neck/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { FocusedHeading } from '@/components/shared/FocusedHeading';
+import { PainScale } from '@/components/shared/PainScale';
+import { AppText, Button, GradientHeader, Screen } from '@/components/ui';
+import { saveRating } from '@/lib/stores/player';
+import { useQueueTrouble } from '@/lib/sync/sessionLogs';
+import { DoctorAdvice } from './DoctorAdvice';
+import { returnToToday } from './exits';
+import { FullDiskNotice } from './FullDiskNotice';
+import { PainAdvice } from './PainAdvice';
+import { useSession } from './useSession';
+
+export function RatingView(): ReactElement {
+  const { dayNumber, finishedAt, painAfter } = useSession((session) => session.log);
+  const [pain, setPain] = useState(painAfter);
+  const unsaved = useQueueTrouble((trouble) => trouble.unsaved > 0);
+  const saving = useMutation({ mutationFn: saveRating, onSuccess: (safe) => safe && returnToToday() });
+  const failed = saving.data === false;
+
+  return (
+    <Screen
+      hero={
+        <GradientHeader>
+          <AppText
+            variant="eyebrow"
+            color="sky"
+            className="pt-6"
+          >{`Day ${dayNumber} · ${finishedAt ? 'session complete' : 'ended early'}`}</AppText>
+          <FocusedHeading variant="display" color="white">
+            How is your pain now?
+          </FocusedHeading>
+        </GradientHeader>
+      }
+      footer={
+        // Save lies where Next was, and is off until there is an answer, so a double tap saves nothing.
+        <>
+          <Button
+            label={failed ? 'Leave for now' : 'Skip the rating'}
+            variant="quiet"
+            onPress={failed ? returnToToday : () => saving.mutate(null)}
+          />
+          <Button
+            label="Save"
+            large
+            disabled={pain === null && !failed}
+            busy={saving.isPending}
+            onPress={() => saving.mutate(pain)}
+          />
+        </>
+      }
+    >
+      {failed && unsaved && <FullDiskNotice />}
+      <PainScale value={pain} onChange={setPain} />
+      {pain !== null && pain >= STOP_INTENSITY ? <DoctorAdvice reason="severe" /> : <PainAdvice />}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { exerciseAt, type PlanContent, type SessionPlace } from '@back-and-neck/domain';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Gauge from 'lucide-react-native/icons/gauge';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Button, Card, IconTile } from '@/components/ui';
+import { openPlace } from '@/lib/stores/player';
+
+export function ResumeCard({ place, content }: { place: SessionPlace; content: PlanContent }): ReactElement {
+  const { log, index, exerciseIds, stage } = place;
+  const words =
+    stage === 'rating'
+      ? {
+          title: 'How is your pain now?',
+          detail: `Day ${log.dayNumber} has no rating yet.`,
+          action: 'Rate it',
+        }
+      : {
+          title: `Day ${log.dayNumber} is paused`,
+          detail: `Exercise ${index + 1} of ${exerciseIds.length} · ${exerciseAt(place, content.exercises).title}`,
+          action: 'Resume',
+        };
+
+  function carryOn(): void {
+    openPlace(content, place);
+    router.navigate('/session');
+  }
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={stage === 'rating' ? Gauge : CirclePause} tone="success" />
+        <View className="flex-1">
+          <AppText variant="section" heading={2}>
+            {words.title}
+          </AppText>
+          <AppText variant="small" color="muted">
+            {words.detail}
+          </AppText>
+        </View>
+      </View>
+      <Button label={words.action} variant="success" onPress={carryOn} />
+    </Card>
+  );
+}

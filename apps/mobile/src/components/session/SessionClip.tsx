@@ -1,0 +1,84 @@
+import { clipStartBeat, currentBeat, easedId, exerciseAt, exerciseIn } from '@back-and-neck/domain';
+import { useEffect, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { ClipStage } from '@/components/clips/ClipStage';
+import { NumberedSteps } from '@/components/shared/NumberedSteps';
+import { AppText } from '@/components/ui';
+import { ScrollArea } from '@/components/ui/ScrollArea';
+import { tellPlayer } from '@/lib/stores/player';
+import { useSession } from './useSession';
+
+/** The bars, the timer and one row of buttons. On a short screen the clip gives way to them. */
+const CONTROLS_HEIGHT = 400;
+const ADVICE_HEIGHT = 240;
+const SMALLEST_CLIP_HEIGHT = 150;
+const MISTAKE_READING_MS = 10_000;
+
+const closeMistake = (): void => tellPlayer('closeMistake');
+
+/** With no clip to end, the exercise comes back after time enough to read. */
+function MistakeWithoutClip(): ReactElement {
+  useEffect(() => {
+    const timer = setTimeout(closeMistake, MISTAKE_READING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <AppText color="muted" className="m-auto p-gutter text-center">
+      This clip is not on your phone yet.
+    </AppText>
+  );
+}
+
+export function SessionClip({ crowded }: { crowded: boolean }): ReactElement {
+  const { exercise, showingMistake, playing, mirrored, restartToken } = useSession((session, library) => {
+    const shown = exerciseAt(session, library);
+    const { kind, side } = currentBeat(session);
+    return {
+      exercise: shown,
+      showingMistake: session.showingMistake,
+      playing: !session.paused && kind !== 'rest',
+      mirrored: shown.sides === 'each' && (side === 'right' || kind === 'rest'),
+      restartToken: clipStartBeat(session, shown),
+    };
+  });
+  const preload = useSession((session, library) => [
+    exercise.videoKey,
+    exerciseIn(library, easedId(library, exercise.id)).videoKey,
+    exercise.mistakeVideoKey,
+    exerciseAt(session, library, Math.min(session.index + 1, session.exerciseIds.length - 1)).videoKey,
+  ]);
+  const room = useWindowDimensions().height - CONTROLS_HEIGHT - (crowded ? ADVICE_HEIGHT : 0);
+
+  return (
+    <View style={{ maxWidth: (Math.max(room, SMALLEST_CLIP_HEIGHT) * 4) / 3 }} className="w-full self-center">
+      {showingMistake ? (
+        <ClipStage
+          videoKey={exercise.mistakeVideoKey}
+          preload={preload}
+          label={`A common mistake in ${exercise.title}`}
+          playing
+          loop={false}
+          onEnd={closeMistake}
+          fallback={<MistakeWithoutClip />}
+        />
+      ) : (
+        <ClipStage
+          videoKey={exercise.videoKey}
+          preload={preload}
+          label={`Demonstration of ${exercise.title}`}
+          playing={playing}
+          loop
+          mirrored={mirrored}
+          restartToken={restartToken}
+          fallback={
+            <ScrollArea>
+              <View className="my-auto p-gutter">
+                <NumberedSteps steps={exercise.steps} />
+              </View>
+            </ScrollArea>
+          }
+        />
+      )}
+    </View>
+  );
+}

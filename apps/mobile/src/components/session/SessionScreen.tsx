@@ -1,0 +1,29 @@
+import { Redirect } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { holdSignIn } from '@/lib/auth/account';
+import { closePlayer, usePlayer } from '@/lib/stores/player';
+import { EasierOfferView } from './EasierOfferView';
+import { ExerciseView } from './ExerciseView';
+import { RatingView } from './RatingView';
+import { driveSession } from './sessionDriver';
+
+export function SessionScreen(): ReactElement {
+  const offer = usePlayer((player) => player.offer);
+  const stage = usePlayer((player) => player.session?.stage);
+
+  useEffect(() => {
+    const releaseSignIn = holdSignIn();
+    const stopDriving = driveSession();
+    // However the member leaves, a back swipe included, the place is saved before a 401 may act.
+    return () => {
+      stopDriving();
+      closePlayer();
+      releaseSignIn();
+    };
+  }, []);
+
+  if (offer) return <EasierOfferView offer={offer} />;
+  if (stage) return stage === 'exercise' ? <ExerciseView /> : <RatingView />;
+  // After a reload nothing is open, and Today offers Resume.
+  return <Redirect href="/" />;
+}

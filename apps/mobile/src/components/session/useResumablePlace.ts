@@ -1,0 +1,17 @@
+import { canResume, mergeLogs, type SessionPlace } from '@back-and-neck/domain';
+import { useClock } from '@/lib/hooks/clock';
+import type { PlanView } from '@/lib/query/useCurrentPlan';
+import { useSavedPlace } from '@/lib/stores/savedPlace';
+
+/** The interrupted session, if it may go on. */
+export function useResumablePlace(view: PlanView | null | undefined): SessionPlace | null {
+  const place = useSavedPlace((saved) => saved.place);
+  const { now } = useClock();
+  if (!place || !view) return null;
+  const { plan, program, standing, hold } = view;
+  // The log is saved before the place, so after a kill it can be the newer of the two.
+  const log = mergeLogs([place.log], program.logs).find(({ id }) => id === place.log.id) ?? place.log;
+  const latest = { ...place, log };
+  const situation = { planId: plan.id, standing, hasAccess: view.unlocked, onHold: !!hold, now };
+  return canResume(latest, situation) ? latest : null;
+}

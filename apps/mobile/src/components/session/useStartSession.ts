@@ -1,0 +1,21 @@
+import { easierOffer } from '@back-and-neck/domain';
+import { router } from 'expo-router';
+import { useCurrentPlan } from '@/lib/query/useCurrentPlan';
+import { openDay, openPlace, usePlayer } from '@/lib/stores/player';
+import { useResumablePlace } from './useResumablePlace';
+
+/** Opens the player on a day, where it was left if it was begun before. */
+export function useStartSession(): (dayNumber: number) => void {
+  const view = useCurrentPlan().data;
+  const place = useResumablePlace(view);
+  return (dayNumber) => {
+    const day = view?.content.days[dayNumber - 1];
+    const { session, offer } = usePlayer.getState();
+    // A double tap opens one session.
+    if (!view || !day || session || offer) return;
+    const { content, plan, program } = view;
+    if (place?.log.dayNumber === dayNumber && place.stage === 'exercise') openPlace(content, place);
+    else openDay(content, day, easierOffer(content, day, plan.answers, program.logs));
+    router.navigate('/session');
+  };
+}

@@ -1,0 +1,81 @@
+import {
+  beginSession,
+  resumeSession,
+  stepPlayer,
+  type EasierOffer,
+  type ExerciseLibrary,
+  type PlanContent,
+  type PlanDay,
+  type PlayerAction,
+  type PlayerContext,
+  type PlayerState,
+  type SessionPlace,
+} from '@back-and-neck/domain';
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { onSignOut } from '@/lib/auth/account';
+import { forgetPlace, saveStep } from './savedPlace';
+
+export interface PendingOffer extends EasierOffer {
+  planId: string;
+  day: PlanDay;
+}
+
+interface PlayerStore {
+  library: ExerciseLibrary;
+  /** Set until the member has chosen which versions to begin with. */
+  offer: PendingOffer | null;
+  session: PlayerState | null;
+}
+
+const CLOSED: PlayerStore = { library: {}, offer: null, session: null };
+export const usePlayer = create<PlayerStore>(() => CLOSED);
+
+function contextNow(library = usePlayer.getState().library): PlayerContext {
+  return { library, clockMs: performance.now(), now: new Date(), newId: randomUUID };
+}
+
+export function beginWith(planId: string, day: PlanDay, exerciseIds: string[]): void {
+  const session = beginSession(planId, day, exerciseIds, contextNow());
+  usePlayer.setState({ offer: null, session });
+  void saveStep(session);
+}
+
+export function openDay({ planId, exercises }: PlanContent, day: PlanDay, offer: EasierOffer | null): void {
+  usePlayer.setState({ library: exercises, offer: offer && { ...offer, planId, day }, session: null });
+  if (!offer) beginWith(planId, day, day.exerciseIds);
+}
+
+export function openPlace({ exercises }: PlanContent, place: SessionPlace): void {
+  usePlayer.setState({
+    library: exercises,
+    offer: null,
+    session: resumeSession(place, contextNow(exercises)),
+  });
+}
+
+async function perform(action: PlayerAction): Promise<boolean> {
+  const before = usePlayer.getState().session;
+  if (!before) return false;
+  const session = stepPlayer(before, action, contextNow());
+  usePlayer.setState({ session });
+  return session.log === before.log || saveStep(session);
+}
+
+export function tellPlayer(type: Exclude<PlayerAction['type'], 'rate'>): void {
+  void perform({ type });
+}
+
+/** Resolves false when the session is not safe yet. */
+export async function saveRating(pain: number | null): Promise<boolean> {
+  const safe = await perform({ type: 'rate', pain });
+  if (safe) await forgetPlace();
+  return safe;
+}
+
+export function closePlayer(): void {
+  tellPlayer('pause');
+  usePlayer.setState(CLOSED);
+}
+
+onSignOut(() => usePlayer.setState(CLOSED));
