@@ -10,3 +10,4 @@ export { entitlementRoutes } from './entitlements/routes';
 export { accountRoutes } from './account/routes';
 export { mediaRoutes } from './media/routes';
 export { adminChannel } from '../admin/channel';
+export { memberSummaryRoutes } from './bookings/summary-routes';

@@ -1,0 +1,41 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText, GradientPanel } from '@/components/ui';
+import { ScrollArea } from '@/components/ui/ScrollArea';
+
+interface CallFrameProps {
+  name: string;
+  /** Read out when it changes. */
+  status: string;
+  notices: ReactNode;
+  controls: ReactNode;
+  /** What fills the stage. */
+  children: ReactNode;
+}
+
+/** The dark surround of a call: who and how it stands, the stage, and controls that stay in reach. */
+export function CallFrame({ name, status, notices, controls, children }: CallFrameProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View role="main" className="flex-1 bg-ink" style={{ paddingTop: top, paddingBottom: bottom }}>
+      <StatusBar style={top > 0 ? 'light' : 'dark'} />
+      <ScrollArea>
+        <View className="grow gap-3 px-gutter pt-gutter">
+          <View className="gap-0.5">
+            <AppText variant="title" color="white" heading={1}>
+              {name}
+            </AppText>
+            <AppText role="status" aria-live="polite" color="sky">
+              {status}
+            </AppText>
+          </View>
+          {notices}
+          <GradientPanel className="min-h-48 grow justify-center rounded-xl">{children}</GradientPanel>
+        </View>
+      </ScrollArea>
+      <View className="flex-row flex-wrap justify-center gap-1 p-gutter">{controls}</View>
+    </View>
+  );
+}

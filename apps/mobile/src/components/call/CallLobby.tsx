@@ -1,0 +1,52 @@
+import Phone from 'lucide-react-native/icons/phone';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import type { CallService } from '@/lib/services/calls/service';
+import { CallButton } from './CallButton';
+import { CallFrame } from './CallFrame';
+import { CallNotices } from './CallNotices';
+import { CameraPreview } from './CameraPreview';
+import { DeviceSwitches } from './DeviceSwitches';
+import { leaveCallScreen } from './leave';
+import { StageMessage } from './StageMessage';
+
+interface CallLobbyProps {
+  call: CallService;
+  name: string;
+  onJoin: () => void;
+}
+
+/** A look at oneself before anybody else sees or hears. */
+export function CallLobby({ call, name, onJoin }: CallLobbyProps): ReactElement {
+  const cameraOn = useStore(call.state, (state) => state.cameraOn);
+  // A preview that is removed while it starts keeps the camera, in a browser.
+  const [starting, setStarting] = useState(cameraOn);
+  useEffect(
+    () =>
+      call.state.subscribe((now, before) => now.cameraOn !== before.cameraOn && setStarting(now.cameraOn)),
+    [call],
+  );
+
+  return (
+    <CallFrame
+      name={name}
+      status="Prop up your phone, then join when you’re ready."
+      notices={<CallNotices call={call} />}
+      controls={
+        <>
+          <CallButton label="Back" icon={X} look="plain" onPress={leaveCallScreen} />
+          <DeviceSwitches call={call} cameraBusy={starting} />
+          <CallButton label="Join call" icon={Phone} look="join" disabled={starting} onPress={onJoin} />
+        </>
+      }
+    >
+      {cameraOn ? (
+        <CameraPreview onSettled={() => setStarting(false)} />
+      ) : (
+        <StageMessage icon={VideoOff} text="Your camera is off" />
+      )}
+    </CallFrame>
+  );
+}

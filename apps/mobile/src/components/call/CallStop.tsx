@@ -1,0 +1,26 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, EmptyState, Screen } from '@/components/ui';
+import { leaveCallScreen } from './leave';
+
+export function CallPage({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Screen
+      title="Consultation"
+      footer={<Button label="Back" variant="secondary" onPress={leaveCallScreen} />}
+    >
+      {children}
+    </Screen>
+  );
+}
+
+/** Why there is no call, and the way back. */
+export function CallStop(props: ComponentProps<typeof EmptyState>): ReactElement {
+  return (
+    <CallPage>
+      <View role="alert">
+        <EmptyState {...props} />
+      </View>
+    </CallPage>
+  );
+}

@@ -1,0 +1,34 @@
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Video from 'lucide-react-native/icons/video';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import type { CallService } from '@/lib/services/calls/service';
+import { CallButton } from './CallButton';
+
+interface DeviceSwitchesProps {
+  call: CallService;
+  cameraBusy?: boolean;
+}
+
+export function DeviceSwitches({ call, cameraBusy }: DeviceSwitchesProps): ReactElement {
+  const { muted, cameraOn, hasCamera } = useStore(call.state);
+  return (
+    <>
+      <CallButton
+        label={muted ? 'Unmute' : 'Mute'}
+        icon={muted ? MicOff : Mic}
+        look={muted ? 'switched' : 'plain'}
+        onPress={call.mute}
+      />
+      <CallButton
+        label={cameraOn ? 'Stop camera' : 'Start camera'}
+        icon={cameraOn ? Video : VideoOff}
+        look={cameraOn ? 'plain' : 'switched'}
+        disabled={!hasCamera || cameraBusy}
+        onPress={call.toggleCamera}
+      />
+    </>
+  );
+}

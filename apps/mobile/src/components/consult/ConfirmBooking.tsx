@@ -1,0 +1,78 @@
+import {
+  CANCEL_NOTICE_HOURS,
+  displayNameSchema,
+  givesCancelNotice,
+  SLOT_MINUTES,
+  type ConsultSlot,
+} from '@back-and-neck/domain';
+import Eye from 'lucide-react-native/icons/eye';
+import { useState, type ReactElement } from 'react';
+import { dateAndTime } from '@/components/shared/bookings/words';
+import { AppText, ConfirmSheet, Notice, TextField, toast } from '@/components/ui';
+import { ApiProblem, messageOf } from '@/lib/api/problem';
+import { useBookSlot } from '@/lib/query/useConsultations';
+
+interface ConfirmBookingProps {
+  slot: ConsultSlot;
+  physioName: string;
+  knownName: string;
+  now: Date;
+  onClose: () => void;
+}
+
+export function ConfirmBooking({
+  slot,
+  physioName,
+  knownName,
+  now,
+  onClose,
+}: ConfirmBookingProps): ReactElement {
+  const [typed, setTyped] = useState(knownName);
+  const book = useBookSlot();
+  const name = displayNameSchema.nullable().safeParse(typed.trim() || null);
+
+  function finish(news: string): void {
+    onClose();
+    toast(news);
+  }
+
+  function confirm(): void {
+    if (!name.success || book.isPending) return;
+    book.mutateAsync({ slotId: slot.id, displayName: name.data }).then(
+      () => finish(`Booked for ${dateAndTime(slot.startsAt)}`),
+      (error: unknown) => error instanceof ApiProblem && error.code === 'slot_taken' && finish(error.message),
+    );
+  }
+
+  return (
+    <ConfirmSheet
+      title={dateAndTime(slot.startsAt)}
+      text={`A ${SLOT_MINUTES}-minute video call with ${physioName}.`}
+      confirmLabel="Confirm booking"
+      busy={book.isPending}
+      error={book.error ? messageOf(book.error) : undefined}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      <Notice
+        icon={Eye}
+        title="What they will see"
+        text="Your intake answers, your weekly pain and sessions, which exercises hurt, and the name you give. They see these until the consultation ends or is cancelled."
+      />
+      <TextField
+        label="Your name (optional)"
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={confirm}
+        autoComplete="name"
+        autoCapitalize="words"
+        error={name.error?.issues[0]?.message}
+      />
+      <AppText variant="small" color="muted">
+        {givesCancelNotice(slot.startsAt, now)
+          ? `You can cancel until ${CANCEL_NOTICE_HOURS} hours before.`
+          : `It starts within ${CANCEL_NOTICE_HOURS} hours, so it can’t be cancelled.`}
+      </AppText>
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { showsAsUpcoming } from '@back-and-neck/domain';
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { LiveList } from '@/components/shared/bookings/LiveList';
+import { Screen } from '@/components/ui';
+import { useNow } from '@/lib/hooks/useNow';
+import { useConsultations } from '@/lib/query/useConsultations';
+import { BookingSection } from './BookingSection';
+import { OpenSlots } from './OpenSlots';
+
+const PAST_SHOWN = 10;
+
+export function ConsultScreen(): ReactElement {
+  const query = useConsultations(useIsFocused());
+  const now = useNow();
+  return (
+    <Screen title="Consult">
+      <LiveList query={query}>
+        {({ bookings, physios }) => {
+          const upcoming = bookings.filter((booking) => showsAsUpcoming(booking, now));
+          const past = bookings.filter((booking) => !upcoming.includes(booking)).reverse();
+          return (
+            <>
+              <BookingSection title="Upcoming" bookings={upcoming} now={now} />
+              <OpenSlots physios={physios} introduced={upcoming.length === 0} now={now} />
+              <BookingSection title="History" bookings={past.slice(0, PAST_SHOWN)} now={now} />
+            </>
+          );
+        }}
+      </LiveList>
+    </Screen>
+  );
+}

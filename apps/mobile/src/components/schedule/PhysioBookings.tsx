@@ -1,0 +1,71 @@
+import { canMarkNoShow, canReadMember, isBookingLive, type ConsultBooking } from '@back-and-neck/domain';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useState, type ReactElement } from 'react';
+import { BookingActions } from '@/components/shared/bookings/BookingActions';
+import { BookingHeading } from '@/components/shared/bookings/BookingHeading';
+import { AppText, Button, Card, EmptyState, toast } from '@/components/ui';
+import { messageOf } from '@/lib/api/problem';
+import { useBookingAction } from '@/lib/query/useConsultations';
+import { MemberDetails } from './MemberDetails';
+
+/** Each card fetches its member's summary, so they are shown a few at a time. */
+const PAGE = 8;
+
+function PhysioBooking({ booking, now }: { booking: ConsultBooking; now: Date }): ReactElement {
+  const noShow = useBookingAction(booking.id, 'no-show');
+  const mark = (): void =>
+    void noShow.mutateAsync().then(
+      () => toast('Marked as a no-show'),
+      (error: unknown) => toast(messageOf(error)),
+    );
+  return (
+    <Card>
+      <BookingHeading booking={booking} viewer="physio" now={now} />
+      {isBookingLive(booking, now) && <BookingActions booking={booking} viewer="physio" now={now} />}
+      <MemberDetails bookingId={booking.id} />
+      {!booking.memberJoined && (
+        <Button
+          label="Mark no-show"
+          variant="secondary"
+          disabled={!canMarkNoShow(booking, now)}
+          busy={noShow.isPending}
+          onPress={mark}
+        />
+      )}
+    </Card>
+  );
+}
+
+interface PhysioBookingsProps {
+  bookings: readonly ConsultBooking[];
+  now: Date;
+  onAddSlots: () => void;
+}
+
+export function PhysioBookings({ bookings, now, onAddSlots }: PhysioBookingsProps): ReactElement {
+  const [shown, setShown] = useState(PAGE);
+  const current = bookings.filter((booking) => canReadMember(booking, now));
+  if (current.length === 0) {
+    return (
+      <EmptyState
+        icon={CalendarPlus}
+        title="No upcoming bookings"
+        text="Members can book any slot that you offer."
+        action={{ label: 'Add slots', onPress: onAddSlots }}
+      />
+    );
+  }
+  return (
+    <>
+      <AppText variant="section" heading={2}>
+        Upcoming
+      </AppText>
+      {current.slice(0, shown).map((booking) => (
+        <PhysioBooking key={booking.id} booking={booking} now={now} />
+      ))}
+      {current.length > shown && (
+        <Button label="Show more" variant="secondary" onPress={() => setShown(shown + PAGE)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { clockTime } from '@/components/shared/bookings/words';
+import { AppText, Checkable, toast } from '@/components/ui';
+import { messageOf } from '@/lib/api/problem';
+import { useToggleSlot } from '@/lib/query/useAgenda';
+import type { TimeOfDay } from './timesOfDay';
+
+const LOOKS = {
+  free: { word: null, box: 'border-outline bg-white', color: 'navy' },
+  open: { word: 'Open', box: 'border-green bg-mint', color: 'green' },
+  booked: { word: 'Booked', box: 'border-navy bg-navy', color: 'white' },
+} as const;
+
+export function SlotSwitch({ startsAt, slot }: TimeOfDay): ReactElement {
+  const toggle = useToggleSlot(startsAt, slot?.id);
+  const { word, box, color } = LOOKS[slot ? (slot.booked ? 'booked' : 'open') : 'free'];
+  const press = (): void => {
+    if (!toggle.isPending) toggle.mutateAsync().catch((error: unknown) => toast(messageOf(error)));
+  };
+  return (
+    <Checkable
+      role="checkbox"
+      label={[clockTime(startsAt), word].filter(Boolean).join(', ')}
+      checked={slot !== undefined}
+      onPress={press}
+      className={`min-h-14 min-w-[30%] items-center justify-center rounded-button border px-2 py-1 ${box} ${toggle.isPending ? 'opacity-60' : ''}`}
+    >
+      <AppText variant="label" color={color}>
+        {clockTime(startsAt)}
+      </AppText>
+      {word && (
+        <AppText variant="caption" color={color}>
+          {word}
+        </AppText>
+      )}
+    </Checkable>
+  );
+}

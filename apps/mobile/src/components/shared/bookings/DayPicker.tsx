@@ -1,0 +1,57 @@
+import { noonOn, type LocalDate } from '@back-and-neck/domain';
+import { format } from 'date-fns/format';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Checkable, IconButton } from '@/components/ui';
+import { longDate } from './words';
+
+const DAYS_A_PAGE = 5;
+
+interface DayPickerProps {
+  dates: readonly LocalDate[];
+  value: LocalDate;
+  onChange: (date: LocalDate) => void;
+}
+
+/** Five of the dates at a time, with arrows to the rest. */
+export function DayPicker({ dates, value, onChange }: DayPickerProps): ReactElement {
+  const first = Math.floor(dates.indexOf(value) / DAYS_A_PAGE) * DAYS_A_PAGE;
+  const arrows = [
+    { label: 'Earlier days', icon: ChevronLeft, to: dates[first - DAYS_A_PAGE] },
+    { label: 'Later days', icon: ChevronRight, to: dates[first + DAYS_A_PAGE] },
+  ];
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center">
+        <AppText variant="row" aria-live="polite" className="flex-1">
+          {longDate(noonOn(value))}
+        </AppText>
+        {arrows.map(
+          ({ to, ...arrow }) =>
+            to && <IconButton key={arrow.label} {...arrow} onPress={() => onChange(to)} />,
+        )}
+      </View>
+      <View role="radiogroup" aria-label="Day" className="flex-row flex-wrap gap-1.5">
+        {dates.slice(first, first + DAYS_A_PAGE).map((date) => (
+          <Checkable
+            key={date}
+            role="radio"
+            label={longDate(noonOn(date))}
+            checked={date === value}
+            onPress={() => onChange(date)}
+            className={`max-w-[4.5rem] grow basis-[2.75rem] items-center rounded-md py-2 ${date === value ? 'bg-navy' : 'bg-page'}`}
+          >
+            <AppText variant="caption" color={date === value ? 'sky' : 'muted'}>
+              {format(noonOn(date), 'EEE')}
+            </AppText>
+            <AppText variant="section" color={date === value ? 'white' : 'ink'}>
+              {format(noonOn(date), 'd')}
+            </AppText>
+          </Checkable>
+        ))}
+      </View>
+    </View>
+  );
+}
