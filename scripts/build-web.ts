@@ -2,10 +2,11 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { expoExport } from './expo-export';
+import { writeServiceWorker } from './service-worker';
 import { buildIfStale } from './stale';
 
 const output = 'apps/mobile/dist';
-const sources = ['apps/mobile', 'packages/domain', 'scripts/build-web.ts'];
+const sources = ['apps/mobile', 'packages/domain', 'scripts/build-web.ts', 'scripts/service-worker.ts'];
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf)$/;
 // The best quality takes ten times as long, for a few percent.
@@ -26,6 +27,7 @@ export function buildWeb(): Promise<void> {
   return buildIfStale({ output, sources, settings }, async () => {
     console.error('Building the app for the web. The first time takes a minute or two…');
     expoExport('--platform web --output-dir dist');
+    await writeServiceWorker(output);
     precompress();
   });
 }

@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { useClipPrefetch } from '@/lib/clips/useClipPrefetch';
 import { useClockTurning } from '@/lib/hooks/clock';
 import { useIntakeRetries } from '@/lib/intake/delivery';
 import { useProgram } from '@/lib/query/useProgram';
+import { keepShellOffline } from '@/lib/storage/offlineShell';
 import { useReminderSchedule } from '@/lib/reminders/useReminderSchedule';
 import { useStatusReports } from '@/lib/subscription/useStatusReports';
 import { useLogDelivery } from '@/lib/sync/sessionLogs';
@@ -12,6 +14,7 @@ export function BackgroundTasks(): null {
   useIntakeRetries();
   useLogDelivery();
   useClipPrefetch();
+  useEffect(() => keepShellOffline(), []);
   useStatusReports();
   useReminderSchedule();
   return null;
