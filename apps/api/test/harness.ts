@@ -61,18 +61,16 @@ async function signedIn(app: FastifyInstance, role: AccountRole, displayName?: s
   const id = randomUUID();
   const now = app.clock().toISOString();
   const timezone = 'Europe/Berlin';
-  await app.db
-    .insert(users)
-    .values({
-      id,
-      provider: 'google',
-      subject: id,
-      role,
-      displayName,
-      timezone,
-      createdAt: now,
-      disclaimerAcceptedAt: now,
-    });
+  await app.db.insert(users).values({
+    id,
+    provider: 'google',
+    subject: id,
+    role,
+    displayName,
+    timezone,
+    createdAt: now,
+    disclaimerAcceptedAt: now,
+  });
   const token = await startSignIn(app.db, id, app.clock());
   const headers = { authorization: `Bearer ${token}`, [TIME_ZONE_HEADER]: timezone };
   return { id, token, headers, ...clientOf(app, headers), via: (server) => clientOf(server.app, headers) };
@@ -87,7 +85,12 @@ async function serverOn(
   const logs: string[] = [];
   const others: TestServer[] = [];
   const app = await buildApp({
-    config: readConfig({ LOG_LEVEL: 'info', DATABASE_URL: database.url, ...settings }),
+    config: readConfig({
+      LOG_LEVEL: 'info',
+      CONTENT_DIR: process.env.CONTENT_DIR,
+      DATABASE_URL: database.url,
+      ...settings,
+    }),
     store,
     clock: () => new Date(time.now),
     logStream: {

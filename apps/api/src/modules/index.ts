@@ -11,3 +11,4 @@ export { accountRoutes } from './account/routes';
 export { mediaRoutes } from './media/routes';
 export { adminChannel } from '../admin/channel';
 export { memberSummaryRoutes } from './bookings/summary-routes';
+export { contentAtStartUp } from './content/start-up';
