@@ -1,0 +1,83 @@
+import { act, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { renderOnPhone } from '@test/render';
+import { videoPlayers } from '@test/video';
+import { ClipStage } from './ClipStage';
+
+jest.mock('expo-video', () => jest.requireActual('@test/video'));
+jest.mock('@/lib/clips/clipCache', () => ({
+  ...jest.requireActual('@/lib/clips/clipCache'),
+  clipAddress: async (key: string) => (key === 'lost.mp4' ? Promise.reject(new Error('offline')) : key),
+}));
+
+const onEnd = jest.fn();
+const stage = (videoKey: string, props: Partial<Parameters<typeof ClipStage>[0]> = {}) => (
+  <ClipStage
+    videoKey={videoKey}
+    preload={['easier.mp4']}
+    label="Bridge"
+    playing
+    loop
+    onEnd={onEnd}
+    fallback={<Text>The steps</Text>}
+    {...props}
+  />
+);
+const playerOf = (uri: string) => videoPlayers.get(uri)!;
+
+async function show(...args: Parameters<typeof stage>) {
+  renderOnPhone(stage(...args));
+  await act(async () => {});
+}
+
+beforeEach(() => onEnd.mockClear());
+
+test("a clip loops without sound and leaves the member's music playing", async () => {
+  await show('main.mp4');
+  expect(playerOf('main.mp4')).toMatchObject({
+    playing: true,
+    loop: true,
+    muted: true,
+    audioMixingMode: 'mixWithOthers',
+  });
+  expect(screen.getByRole('img', { name: 'Bridge' })).toBeTruthy();
+});
+
+test('a swap starts the player that was already loaded', async () => {
+  await show('main.mp4');
+  const waiting = playerOf('easier.mp4');
+  expect(waiting.playing).toBe(false);
+
+  screen.rerender(stage('easier.mp4'));
+
+  expect(playerOf('easier.mp4')).toBe(waiting);
+  expect(waiting.playing).toBe(true);
+});
+
+test('the end of a loop is not the end of the clip', async () => {
+  await show('main.mp4');
+  act(() => playerOf('main.mp4').emit('playToEnd'));
+  expect(onEnd).not.toHaveBeenCalled();
+
+  screen.rerender(stage('main.mp4', { loop: false }));
+  act(() => playerOf('main.mp4').emit('playToEnd'));
+  expect(onEnd).toHaveBeenCalledTimes(1);
+});
+
+test('a new restart token takes the clip back to its start', async () => {
+  await show('main.mp4', { restartToken: 1 });
+  playerOf('main.mp4').currentTime = 2;
+  screen.rerender(stage('main.mp4', { restartToken: 2 }));
+  expect(playerOf('main.mp4').currentTime).toBe(0);
+});
+
+test('the steps stand in for a clip that cannot be fetched', async () => {
+  await show('lost.mp4');
+  expect(screen.getByText('The steps')).toBeTruthy();
+});
+
+test('the steps stand in for a clip that will not play', async () => {
+  await show('main.mp4');
+  await act(async () => playerOf('main.mp4').emit('statusChange', { status: 'error' }));
+  expect(screen.getByText('The steps')).toBeTruthy();
+});

@@ -1,0 +1,58 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { clipAddress, fillClipCache, useSavedClips } from './clipCache';
+import { listClipFiles } from './clipFiles';
+
+jest.mock('./addresses', () => ({ signedClipUrl: async (key: string) => `https://server.test/${key}` }));
+
+const download = jest.spyOn(File, 'downloadFileAsync');
+const running = new AbortController().signal;
+
+function serve(bytes: string, then?: () => void) {
+  return async (_url: string, destination: File | Directory) => {
+    const file = destination as File;
+    file.create({ overwrite: true });
+    file.write(bytes);
+    then?.();
+    return file;
+  };
+}
+
+beforeEach(async () => {
+  download.mockReset().mockImplementation(serve('clip'));
+  await fillClipCache([], [], running);
+});
+
+test('a saved clip plays from its own file, named by its key, and is fetched once', async () => {
+  await fillClipCache(['a.mp4', 'b.mp4'], ['a.mp4'], running);
+  await fillClipCache(['a.mp4', 'b.mp4'], ['a.mp4'], running);
+
+  expect(await clipAddress('a.mp4')).toMatch(/^file:.*\/a\.mp4$/);
+  expect(await clipAddress('b.mp4')).toBe('https://server.test/b.mp4');
+  expect(download).toHaveBeenCalledTimes(1);
+});
+
+test('a download that breaks off never counts as a clip, and its remains are removed', async () => {
+  download.mockImplementationOnce(
+    serve('cl', () => {
+      throw new Error('connection lost');
+    }),
+  );
+  await expect(fillClipCache(['a.mp4'], ['a.mp4'], running)).rejects.toThrow('connection lost');
+  expect(await clipAddress('a.mp4')).toBe('https://server.test/a.mp4');
+
+  await fillClipCache(['a.mp4'], ['a.mp4'], running);
+  expect(await listClipFiles()).toEqual(['a.mp4']);
+});
+
+test('clips that the plan no longer needs are removed', async () => {
+  await fillClipCache(['a.mp4', 'b.mp4'], ['a.mp4', 'b.mp4'], running);
+  await fillClipCache(['b.mp4'], [], running);
+  expect(await listClipFiles()).toEqual(['b.mp4']);
+});
+
+test('after the system empties the cache, no clip is claimed to be there', async () => {
+  await fillClipCache(['a.mp4'], ['a.mp4'], running);
+  new Directory(Paths.cache, 'clips-v1').delete();
+  await fillClipCache(['a.mp4'], [], running);
+  expect(useSavedClips.getState().saved.size).toBe(0);
+});

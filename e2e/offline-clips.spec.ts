@@ -1,0 +1,63 @@
+import { clipKeysOfDays, type PlanContent } from '@back-and-neck/domain';
+import type { Page } from '@playwright/test';
+import { memberWithPlan, openAppAs, type Account } from './support/accounts';
+import { expect, test } from './support/test';
+
+const cachedKeys = (page: Page) =>
+  page.evaluate(async () =>
+    (await (await caches.open('clips-v1')).keys()).map(({ url }) => url.split('/').pop()).sort(),
+  );
+
+async function clipsOf(member: Account, days: number[]) {
+  const content = await member.call<PlanContent>('GET', `/plans/${(await member.program()).plans[0]!.id}`);
+  return clipKeysOfDays(content, days).sort();
+}
+
+test('the whole plan reopens in airplane mode, and its days turn and its clips play there', async ({
+  page,
+  context,
+  server,
+  clock,
+}) => {
+  await openAppAs(page, await memberWithPlan(server));
+  await expect(page.getByText('Ready offline: your whole plan')).toBeVisible({ timeout: 60_000 });
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  await context.setOffline(true);
+  await server.stop();
+  await clock.set('2027-03-06T09:00:00Z');
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Day 6 of 28' })).toBeVisible();
+  await expect(page.getByText('Ready offline: your whole plan')).toBeVisible();
+  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  const video = page.locator('[data-testid=clip-active] video');
+  await expect
+    .poll(() => video.evaluate((element: HTMLVideoElement) => element.currentTime))
+    .toBeGreaterThan(0);
+});
+
+test("a metered connection fetches only today's and tomorrow's clips", async ({ page, server }) => {
+  await page.addInitScript(() => {
+    const connection = Object.assign(new EventTarget(), {
+      type: 'cellular',
+      effectiveType: '4g',
+      saveData: true,
+    });
+    Object.defineProperty(navigator, 'connection', { value: connection });
+  });
+  const member = await memberWithPlan(server);
+  await openAppAs(page, member);
+  await expect(page.getByText('Ready offline: today and tomorrow')).toBeVisible();
+  expect(await cachedKeys(page)).toEqual(await clipsOf(member, [1, 2]));
+});
+
+test("a locked plan fetches only Day 1's clips, and signing out removes them", async ({ page, server }) => {
+  const member = await memberWithPlan(server, { trial: false });
+  await openAppAs(page, member);
+  await expect.poll(() => cachedKeys(page)).toEqual(await clipsOf(member, [1]));
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(() => cachedKeys(page)).toEqual([]);
+});
