@@ -34,7 +34,9 @@ const settingsSchema = z.object({
     .refine((url) => URL.canParse(url) && new URL(url).pathname === '/', 'Leave out the path')
     .transform((url) => new URL(url).origin)
     .optional(),
-  TRUSTED_PROXIES: commaList.default([]),
+  TRUSTED_PROXIES: commaList
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected addresses or CIDR ranges')))
+    .default([]),
   DATA_DIR: folder('.data'),
   DATABASE_URL: z
     .string()

@@ -21,12 +21,17 @@ function productionFaults(config: Config): string[] {
     : [...faults, 'APPLE_CLIENT_ID or GOOGLE_CLIENT_ID: Production needs a real sign-in provider'];
 }
 
+/** Behind a proxy, the local issuer would let the whole world in by name. */
+function localFaults(config: Config): string[] {
+  return config.PUBLIC_URL ? ['PUBLIC_URL: A public address needs NODE_ENV=production'] : [];
+}
+
 /** Names everything that is missing, rather than let a server start unsafe or half set up. */
 export function assertReadyToServe(config: Config): void {
   const halfSet = GROUPS.flatMap((names) => {
     const given = names.find((name) => config[name]);
     return names.filter((name) => given && !config[name]).map((name) => `${name}: Needed with ${given}`);
   });
-  const faults = [...(config.production ? productionFaults(config) : []), ...halfSet];
+  const faults = [...(config.production ? productionFaults(config) : localFaults(config)), ...halfSet];
   if (faults.length > 0) throw settingsError(faults);
 }
