@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { someAnswers, someLog } from '../../../../../packages/domain/test/builders';
+import { someLog } from '../../../../../packages/domain/test/builders';
 import { startTestServer, type TestServer, type TestUser } from '../../../test/harness';
+import { programOf, sendIntake } from '../../../test/program';
 import { reportPurchase } from '../../../test/purchases';
 
 let server: TestServer;
@@ -36,19 +37,17 @@ async function openSlot(physio: TestUser, startsAt: string): Promise<string> {
 async function memberWithHistory(slotId: string) {
   const member = await server.member();
   await reportPurchase(member);
-  const { planContent } = (
-    await member.post('/intakes', { id: randomUUID(), answers: someAnswers() })
-  ).json();
+  const { planContent } = await sendIntake(member);
   const painEvent = {
     id: randomUUID(),
     exerciseId: 'chin-tuck',
     replacementId: null,
     at: '2027-03-01T09:01:00.000Z',
   };
-  const log = someLog({ planId: planContent.planId, painEvents: [painEvent] });
+  const log = someLog({ planId: planContent!.planId, painEvents: [painEvent] });
   const upload = () => member.put(`/session-logs/${log.id}`, log);
   await upload();
-  await member.post('/intakes', { id: randomUUID(), answers: someAnswers({ location: 'both' }) });
+  await sendIntake(member, { location: 'both' });
   await member.post('/bookings', { slotId, displayName: 'A name' });
   return { member, upload };
 }
@@ -106,7 +105,7 @@ describe('account settings', () => {
       reminderSlot: 'evening',
       timezone: 'Europe/Berlin',
     });
-    expect((await other.get('/program')).json().account).toMatchObject({
+    expect((await programOf(other)).account).toMatchObject({
       reminderEnabled: false,
       reminderSlot: 'morning',
     });

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { PurchaseReport } from '@back-and-neck/domain';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { someAnswers } from '../../../../../packages/domain/test/builders';
 import { POSTGRES_URL } from '../../../test/databases';
 import { startTestServer, type TestServer, type TestUser } from '../../../test/harness';
+import { programOf, sendIntake } from '../../../test/program';
 import { reportPurchase } from '../../../test/purchases';
 import { entitlements } from '../../db/schema/entitlements';
 import { grantAccess } from './access';
@@ -19,8 +18,7 @@ afterEach(() => server.close());
 const members = (count: number) => Promise.all(Array.from({ length: count }, () => server.member()));
 const offerTo = async (user: TestUser) => (await user.get('/entitlements/offer')).json();
 const recorded = async (changes?: Partial<PurchaseReport>) => (await reportPurchase(member, changes)).json();
-const takeIntake = (user: TestUser) => user.post('/intakes', { id: randomUUID(), answers: someAnswers() });
-const startDateOf = async (user: TestUser) => (await user.get('/program')).json().plans[0].startDate;
+const startDateOf = async (user: TestUser) => (await programOf(user)).plans[0]!.startDate;
 
 describe('recording a purchase', () => {
   it('ends a trial reported as ending in 2099 after 7 days, and a replay extends nothing', async () => {
@@ -34,11 +32,11 @@ describe('recording a purchase', () => {
     });
     server.setTime('2027-03-20T09:00:00Z');
     expect(await recorded()).toEqual(trial);
-    expect((await member.get('/program')).json().entitlement).toEqual(trial);
+    expect((await programOf(member)).entitlement).toEqual(trial);
   });
 
   it('starts a waiting plan on the local date when access opens, and a lapse does not move it', async () => {
-    await takeIntake(member);
+    await sendIntake(member);
     expect(await startDateOf(member)).toBeNull();
     server.setTime('2027-03-04T23:30:00Z');
     await recorded();
@@ -50,7 +48,7 @@ describe('recording a purchase', () => {
 
   it('starts the plan whichever of the intake and the trial arrives first', async () => {
     const racers = await members(10);
-    await Promise.all(racers.flatMap((racer) => [takeIntake(racer), reportPurchase(racer)]));
+    await Promise.all(racers.flatMap((racer) => [sendIntake(racer), reportPurchase(racer)]));
     expect(await Promise.all(racers.map(startDateOf))).toEqual(racers.map(() => '2027-03-01'));
   });
 
@@ -88,7 +86,7 @@ describe('recording a purchase', () => {
       ]);
     }
     expect((await reportPurchase(production, { purchaseId: 'second' })).statusCode).toBe(409);
-    expect((await member.get('/program')).json().entitlement.expiresAt).toBe('2027-03-08T09:00:00.000Z');
+    expect((await programOf(member)).entitlement.expiresAt).toBe('2027-03-08T09:00:00.000Z');
   });
 
   it('refuses malformed reports and physiotherapists, and stores nothing', async () => {
@@ -105,9 +103,9 @@ describe('recording a purchase', () => {
   });
 
   it('lets a grant open access and start the plan', async () => {
-    await takeIntake(member);
+    await sendIntake(member);
     await grantAccess(server.db, member.id, 30, server.app.clock());
-    expect((await member.get('/program')).json()).toMatchObject({
+    expect(await programOf(member)).toMatchObject({
       entitlement: { status: 'active', product: null, expiresAt: '2027-03-31T09:00:00.000Z' },
       plans: [{ startDate: '2027-03-01' }],
     });
