@@ -1,23 +1,8 @@
+// The colours are JSON so that Expo's config can read them too.
+import palette from './palette.json';
+
 /** The look, written once. Tailwind reads it, so `PALETTE.navy` is also `bg-navy` and `text-navy`. */
-export const PALETTE = {
-  page: '#e9f6fe',
-  white: '#ffffff',
-  line: '#cfd9df',
-  outline: '#7d8b96',
-  ink: '#021526',
-  muted: '#5b6873',
-  navy: '#004060',
-  green: '#1c753b',
-  amber: '#825f0b',
-  red: '#b43931',
-  teal: '#006e8a',
-  leaf: '#1f8140',
-  spring: '#62d98b',
-  sky: '#d7f2ff',
-  mint: '#e0fbef',
-  cream: '#fdf3d8',
-  blush: '#fdecea',
-} as const;
+export const PALETTE = palette;
 export type ColorName = keyof typeof PALETTE;
 
 export const GRADIENT_STOPS = {

@@ -1,7 +1,7 @@
 import { describeDose, type Exercise } from '@back-and-neck/domain';
 import Feather from 'lucide-react-native/icons/feather';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { NumberedSteps } from '@/components/shared/NumberedSteps';
 import { AppText, Notice, SegmentedChoice, Sheet, Tag } from '@/components/ui';
 import { ExerciseClip } from './ExerciseClip';
 
@@ -16,23 +16,6 @@ const SHEET_PAGES = [
   { value: false, label: 'How to do it' },
   { value: true, label: 'Common mistake' },
 ];
-
-function NumberedSteps({ steps }: { steps: readonly string[] }): ReactElement {
-  return (
-    <View role="list" className="gap-2.5">
-      {steps.map((step, index) => (
-        <View key={step} role="listitem" className="flex-row items-start gap-2.5">
-          <View className="min-w-6 items-center rounded-full bg-sky px-1 py-0.5">
-            <AppText variant="row" color="navy">
-              {index + 1}
-            </AppText>
-          </View>
-          <AppText className="flex-1">{step}</AppText>
-        </View>
-      ))}
-    </View>
-  );
-}
 
 export function ExerciseSheet({ exercise, gently, easier, onClose }: ExerciseSheetProps): ReactElement {
   const [showsMistake, setShowsMistake] = useState(false);

@@ -30,14 +30,13 @@ export function QuestionScreen({ onLeave }: { onLeave: () => void }): ReactEleme
 
   const hero = (
     <GradientHeader>
-      <View className="-my-2 -mr-2 flex-row items-center justify-between">
+      <View className="-my-2 -mr-2 min-h-target flex-row items-center justify-between">
         <AppText variant="row" color="white">
           {progress}
         </AppText>
-        {isNewcomer ? (
+        {!isNewcomer && <IconButton label="Close" icon={X} color="white" onPress={onLeave} />}
+        {isNewcomer && position === 1 && (
           <IconButton label="Sign out" icon={LogOut} color="white" onPress={signOut} />
-        ) : (
-          <IconButton label="Close" icon={X} color="white" onPress={onLeave} />
         )}
       </View>
       <ProgressBar label={progress} value={position} max={INTAKE_STEPS.length} onNavy />

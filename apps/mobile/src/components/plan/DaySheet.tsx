@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ExerciseList } from '@/components/exercise/ExerciseList';
+import { useStartSession } from '@/components/session/useStartSession';
 import { AppText, Button, Notice, Sheet, Tag } from '@/components/ui';
 import type { PlanView } from '@/lib/query/useCurrentPlan';
 import { DAY_LOOKS } from './dayLooks';
@@ -17,7 +18,7 @@ interface DaySheetProps {
 }
 
 export function DaySheet({ view, dayNumber, onClose }: DaySheetProps): ReactElement {
-  const startSession = (day: number): void => void day;
+  const startSession = useStartSession();
   const day = outlineOfDay(view.content, dayNumber);
   const status = view.standing.days[dayNumber - 1]?.status ?? 'locked';
   const { label, icon, tone } = DAY_LOOKS[status];

@@ -13,6 +13,7 @@ interface PainScaleProps {
   onChange: (value: number) => void;
 }
 
+const THUMB_SIZE = 28;
 const KEY_STEPS: Record<string, number> = {
   ArrowLeft: -1,
   ArrowDown: -1,
@@ -26,8 +27,10 @@ export function PainScale({ value, onChange }: PainScaleProps): ReactElement {
   const { name, feeling, color } = describePain(value);
   const spoken = value === null ? 'No answer yet' : `${value} out of ${WORST_PAIN}`;
   const move = (step: number): void => onChange(Math.min(WORST_PAIN, Math.max(0, (value ?? 0) + step)));
-  // The slider has no keyboard support of its own in a browser.
-  const keyboard = {
+  // In a browser the slider has no keyboard support of its own, and takes its sizes from other props.
+  const inBrowser = {
+    trackHeight: 8,
+    thumbStyle: { transform: [{ scale: THUMB_SIZE / 20 }] },
     tabIndex: 0,
     onKeyDown: (event: KeyboardEvent): void => {
       const step = KEY_STEPS[event.key];
@@ -52,7 +55,7 @@ export function PainScale({ value, onChange }: PainScaleProps): ReactElement {
       </View>
       <View className="flex-row items-center gap-2">
         <IconButton label="Less pain" icon={Minus} outlined onPress={() => move(-1)} />
-        <View className="flex-1">
+        <View className="flex-1 px-1">
           <Slider
             aria-label="Pain level"
             aria-valuemin={0}
@@ -62,13 +65,14 @@ export function PainScale({ value, onChange }: PainScaleProps): ReactElement {
             maximumValue={WORST_PAIN}
             step={1}
             tapToSeek
+            thumbSize={THUMB_SIZE}
             value={value ?? 0}
             onValueChange={onChange}
             onSlidingComplete={onChange}
             minimumTrackTintColor={PALETTE[color]}
             maximumTrackTintColor={PALETTE.outline}
             thumbTintColor={PALETTE[color]}
-            {...(keyboard as object)}
+            {...(inBrowser as object)}
           />
         </View>
         <IconButton label="More pain" icon={Plus} outlined onPress={() => move(1)} />

@@ -7,6 +7,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ExerciseList } from '@/components/exercise/ExerciseList';
 import { REST_ADVICE } from '@/components/plan/dayNote';
+import { SessionRecaps } from '@/components/session/SessionRecaps';
+import { useStartSession } from '@/components/session/useStartSession';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { AppText, Button, Glyph, Notice } from '@/components/ui';
 import type { PlanView } from '@/lib/query/useCurrentPlan';
@@ -16,7 +18,7 @@ import { TodayStats } from './TodayStats';
 import { TomorrowPreview } from './TomorrowPreview';
 
 export function ActiveDay({ view, done }: { view: PlanView; done: boolean }): ReactElement {
-  const startSession = (day: number): void => void day;
+  const startSession = useStartSession();
   const { dayNumber, restAdvised } = view.standing;
   const { tip } = outlineOfDay(view.content, dayNumber);
   return (
@@ -43,6 +45,7 @@ export function ActiveDay({ view, done }: { view: PlanView; done: boolean }): Re
         )}
       </DayCard>
       {restAdvised && <Notice icon={Moon} text={REST_ADVICE} />}
+      <SessionRecaps />
       {done && dayNumber < PLAN_DAYS && <TomorrowPreview content={view.content} dayNumber={dayNumber + 1} />}
       <CatchUpOffer view={view} />
       <ReminderOffer />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRetake } from '@/components/intake/useRetake';
 import { planDates } from '@/components/plan/planWords';
+import { SessionRecaps } from '@/components/session/SessionRecaps';
 import { AppText, Button } from '@/components/ui';
 import type { PlanView } from '@/lib/query/useCurrentPlan';
 import { FeatureCard } from './FeatureCard';
@@ -26,6 +27,7 @@ export function PlanComplete({ view: { plan, standing } }: { view: PlanView }): 
           <Button label="Retake intake" onPress={askToRetake} />
         </View>
       </FeatureCard>
+      <SessionRecaps />
       {retakeSheet}
     </>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { OfflineReadyLine } from '@/components/clips/OfflineReadyLine';
 import { writtenDate } from '@/components/plan/planWords';
 import { ReviewLine } from '@/components/plan/ReviewLine';
+import { SessionNotices } from '@/components/session/SessionNotices';
 import { QueryFallback } from '@/components/shared/QueryFallback';
 import { AppText, Screen } from '@/components/ui';
 import { useClock } from '@/lib/hooks/clock';
@@ -50,6 +51,7 @@ export function TodayScreen(): ReactElement {
         </AppText>
       }
     >
+      <SessionNotices />
       <TodayContent />
     </Screen>
   );

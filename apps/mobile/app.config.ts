@@ -1,0 +1,47 @@
+import type { ExpoConfig } from 'expo/config';
+import palette from './src/constants/palette.json';
+
+const APP_ID = process.env.APP_ID ?? 'app.backandneck';
+
+const CALL_REASONS = {
+  cameraPermission: 'Your physiotherapist sees you through the camera during a consultation.',
+  microphonePermission: 'Your physiotherapist hears you through the microphone during a consultation.',
+};
+
+const appConfig: ExpoConfig = {
+  name: 'Back & Neck',
+  slug: 'back-and-neck',
+  version: '0.1.0',
+  scheme: 'backandneck',
+  orientation: 'portrait',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    // Health answers stay out of cloud backups. The server has them.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: palette.navy,
+    },
+    // Libraries and Expo's template ask for these, and the app uses none.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single', lang: 'en', favicon: './assets/icon.png', themeColor: palette.navy },
+  plugins: [
+    'expo-router',
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: palette.navy }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification.png', color: palette.navy }],
+    ['expo-camera', { ...CALL_REASONS, barcodeScannerEnabled: false }],
+    ['@config-plugins/react-native-webrtc', CALL_REASONS],
+  ],
+  experiments: { typedRoutes: true },
+};
+
+export default appConfig;
