@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { adminCommand } from './admin/command';
 import { readConfig } from './config';
 import { OperatorError } from './operator-error';
 import { serve } from './serve';
@@ -13,6 +14,8 @@ program
   .description('run the server and the web app, set up by environment variables')
   .option('--phone', 'serve a phone on the same network, by invitation', false)
   .action(({ phone }: { phone: boolean }) => serve(readConfig(process.env), phone));
+
+program.addCommand(adminCommand());
 
 try {
   await program.parseAsync();
