@@ -119,7 +119,7 @@ test('a plan keeps the content version that it was made from', async () => {
   catalog.exercises[id]!.durationSeconds += 30;
   await server.db
     .insert(contentVersions)
-    .values({ catalog, hash: 'longer', publishedAt: '2027-03-10T09:00:00.000Z' });
+    .values({ catalog, hash: 'longer', publishedBy: 'admin', publishedAt: '2027-03-10T09:00:00.000Z' });
 
   const after = (await sendIntake(await server.member())).planContent!;
 
