@@ -1,15 +1,13 @@
 // Installs the product from a tarball and from a git URL, and uses each outside the checkout.
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import type { IntakeReply, MediaLink } from '@back-and-neck/domain';
+import type { MediaLink } from '@back-and-neck/domain';
 import { whenReady } from '../apps/api/test/process';
-import { jsonOf, signInLocally } from '../apps/api/test/sign-in';
-import { someAnswers } from '../packages/domain/test/builders';
+import { callerAt, memberAt } from '../apps/api/test/sign-in';
 
 const scratch = mkdtempSync(join(tmpdir(), 'back-and-neck-'));
 
@@ -26,16 +24,11 @@ async function useProduct(origin: string): Promise<void> {
   const script = await fetch(origin + /<script src="([^"]+)"/.exec(page)?.[1]);
   assert.match(String(script.headers.get('content-type')), /javascript/);
 
-  const { token } = await signInLocally(origin, 'member');
-  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
-  const body = JSON.stringify({ id: randomUUID(), answers: someAnswers() });
-  const { planContent } = await jsonOf<IntakeReply>(
-    fetch(`${origin}/intakes`, { method: 'POST', headers, body }),
-  );
-  assert.equal(planContent?.days.length, 28);
+  const { token, plan } = await memberAt(origin);
+  assert.equal(plan.days.length, 28);
 
-  const first = planContent.exercises[String(planContent.days[0]?.exerciseIds[0])];
-  const { url } = await jsonOf<MediaLink>(fetch(`${origin}/media/${first?.videoKey}`, { headers }));
+  const first = plan.exercises[String(plan.days[0]?.exerciseIds[0])];
+  const { url } = await callerAt(origin, token)<MediaLink>('GET', `/media/${first?.videoKey}`);
   assert.equal((await fetch(origin + url)).headers.get('content-type'), 'video/mp4');
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { TIME_ZONE_HEADER, type IntakeAnswers, type Program } from '@back-and-neck/domain';
+import type { IntakeAnswers, Program } from '@back-and-neck/domain';
 import type { Page } from '@playwright/test';
-import { jsonOf, signInLocally } from '../../apps/api/test/sign-in';
+import { callerAt, signInLocally } from '../../apps/api/test/sign-in';
 import type { TestServer } from './server';
 
 export type Account = Awaited<ReturnType<typeof signInByApi>>;
@@ -18,18 +18,7 @@ const ANSWERS: IntakeAnswers = {
 /** The real sign-in, without a browser. `call` throws on any refusal. */
 export async function signInByApi({ origin }: TestServer, name = 'member') {
   const signedIn = await signInLocally(origin, name);
-  const call = <Reply>(method: string, path: string, body?: object) =>
-    jsonOf<Reply>(
-      fetch(origin + path, {
-        method,
-        body: JSON.stringify(body),
-        headers: {
-          authorization: `Bearer ${signedIn.token}`,
-          [TIME_ZONE_HEADER]: 'Europe/Berlin',
-          ...(body && { 'content-type': 'application/json' }),
-        },
-      }),
-    );
+  const call = callerAt(origin, signedIn.token);
   return { ...signedIn, call, program: () => call<Program>('GET', '/program') };
 }
 

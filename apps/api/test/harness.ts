@@ -124,8 +124,8 @@ async function serverOn(
 }
 
 /** The real app on a fresh database: PGlite, or PostgreSQL when TEST_DATABASE_URL is set. */
-export async function startTestServer(settings: Settings = {}): Promise<TestServer> {
-  const database = await freshDatabase();
+export async function startTestServer(settings: Settings = {}, prepared?: TestDatabase): Promise<TestServer> {
+  const database = prepared ?? (await freshDatabase());
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'back-and-neck-'));
   const server = await serverOn(database, { now: '2027-03-01T09:00:00Z' }, { DATA_DIR, ...settings });
   return {

@@ -1,4 +1,11 @@
-import type { SignInProvider, SignInReply } from '@back-and-neck/domain';
+import { randomUUID } from 'node:crypto';
+import {
+  TIME_ZONE_HEADER,
+  type IntakeReply,
+  type SignInProvider,
+  type SignInReply,
+} from '@back-and-neck/domain';
+import { someAnswers } from '../../../packages/domain/test/builders';
 import { hashToken, randomToken } from '../src/modules/auth/tokens';
 
 export const APP_RETURN = 'backandneck://signed-in';
@@ -56,4 +63,24 @@ export async function localIdentityToken(origin: string, name: string): Promise<
 
 export async function signInLocally(origin: string, name: string): Promise<SignInReply> {
   return jsonOf(openSession(origin, await localIdentityToken(origin, name)));
+}
+
+/** Calls the API over HTTP from Berlin, and throws on any refusal. */
+export function callerAt(origin: string, token: string) {
+  const headers = { authorization: `Bearer ${token}`, [TIME_ZONE_HEADER]: 'Europe/Berlin' };
+  return <Reply>(method: string, path: string, body?: object) =>
+    jsonOf<Reply>(
+      fetch(origin + path, {
+        method,
+        body: JSON.stringify(body),
+        headers: { ...headers, ...(body && { 'content-type': 'application/json' }) },
+      }),
+    );
+}
+
+export async function memberAt(origin: string) {
+  const { token } = await signInLocally(origin, 'member');
+  const intake = { id: randomUUID(), answers: someAnswers() };
+  const { planContent } = await callerAt(origin, token)<IntakeReply>('POST', '/intakes', intake);
+  return { token, plan: planContent! };
 }
