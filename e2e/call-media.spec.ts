@@ -1,0 +1,98 @@
+import type { Page } from '@playwright/test';
+import { openAppAs, type Account } from './support/accounts';
+import { expectAccessible } from './support/axe';
+import { bookedConsultation, button, MORNING, SLOT_START, words } from './support/consult';
+import { allowDevices, devicesInUse, sampleIncoming, watchPeers } from './support/media';
+import { onlyOnLoopback } from './support/namespace';
+import { expect, test } from './support/test';
+
+const PATIENTLY = { timeout: 45_000 };
+
+async function joinCall(page: Page, account: Account, devices?: string[]) {
+  await allowDevices(page, devices);
+  await watchPeers(page);
+  // With only loopback, the browser believes that it is offline.
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: true }));
+  await openAppAs(page, account, account.role === 'member' ? '/consult' : '/schedule');
+  await button(page, 'Join').click();
+  await button(page, 'Join call').click();
+}
+
+async function expectIncoming(page: Page, expected: { sees: boolean; hears: boolean }) {
+  await expect(words(page, 'Connected')).toBeVisible(PATIENTLY);
+  await expect.poll(() => sampleIncoming(page), PATIENTLY).toEqual(expected);
+}
+
+onlyOnLoopback('two browsers hold a real call, in a network namespace', import.meta.url, () => {
+  test.describe.configure({ timeout: 240_000 });
+  test.beforeEach(({ clock }) => clock.set(MORNING));
+
+  test('each sees and hears the other, mute and camera take effect, and hanging up releases the devices', async ({
+    page,
+    otherPhone,
+    server,
+    clock,
+  }) => {
+    const { member, physio } = await bookedConsultation(server);
+    await clock.set(SLOT_START);
+    const physioPage = await otherPhone();
+    await joinCall(page, member);
+    await expect(words(page, 'Waiting for them to join')).toBeVisible();
+    await expectAccessible(page);
+    await joinCall(physioPage, physio);
+    await Promise.all([page, physioPage].map((phone) => expectIncoming(phone, { sees: true, hears: true })));
+    expect(await devicesInUse(page)).toEqual(['audio', 'video']);
+    expect(await page.evaluate(() => window.openedPeers[0]!.getConfiguration().iceServers)).toEqual([]);
+    await expectAccessible(page);
+
+    await button(page, 'Mute').click();
+    await expectIncoming(physioPage, { sees: true, hears: false });
+    await expect(words(physioPage, 'They are muted')).toBeVisible();
+    await button(page, 'Unmute').click();
+    await button(page, 'Stop camera').click();
+    await expectIncoming(physioPage, { sees: false, hears: true });
+    await expect(words(physioPage, 'Their camera is off')).toBeVisible();
+    await button(page, 'Start camera').click();
+    await expectIncoming(physioPage, { sees: true, hears: true });
+
+    await button(page, 'Hang up').click();
+    await expect(words(physioPage, 'Waiting for them to join')).toBeVisible();
+    await button(physioPage, 'Hang up').click();
+    for (const phone of [page, physioPage]) {
+      await expect(words(phone, 'In call')).toBeVisible();
+      expect(await devicesInUse(phone)).toEqual([]);
+      expect(
+        await phone.evaluate(() => window.openedPeers.every((peer) => peer.signalingState === 'closed')),
+      ).toBe(true);
+    }
+  });
+
+  test('a call outlives a restart of the server, and comes back after its link is lost', async ({
+    page,
+    otherPhone,
+    server,
+    clock,
+  }) => {
+    const { member, physio } = await bookedConsultation(server);
+    await clock.set(SLOT_START);
+    const physioPage = await otherPhone();
+    await joinCall(physioPage, physio, ['microphone']);
+    await expect(words(physioPage, 'Audio only')).toBeVisible();
+    await joinCall(page, member);
+    await expectIncoming(physioPage, { sees: true, hears: true });
+    await expectIncoming(page, { sees: false, hears: true });
+
+    await server.stop();
+    await expectIncoming(physioPage, { sees: true, hears: true });
+    await page.evaluate(() => window.openedPeers.at(-1)!.close());
+    await expect(words(physioPage, 'Reconnecting…')).toBeVisible(PATIENTLY);
+    await expectAccessible(physioPage);
+    await server.restart();
+    await expectIncoming(physioPage, { sees: true, hears: true });
+
+    await clock.set('2027-03-16T16:40:00Z');
+    await expect(words(page, 'The call has ended')).toBeVisible(PATIENTLY);
+    expect(await devicesInUse(page)).toEqual([]);
+    await expectAccessible(page);
+  });
+});

@@ -1,0 +1,72 @@
+import type { Consultations } from '@back-and-neck/domain';
+import { openAppAs } from './support/accounts';
+import { expectAccessible } from './support/axe';
+import { bookedConsultation, button, MORNING, SLOT_START, words } from './support/consult';
+import { allowDevices, devicesInUse } from './support/media';
+import { expect, test } from './support/test';
+
+// These browsers have no WebRTC, so they use the local version. call-media.spec.ts covers the other.
+test.beforeEach(async ({ page, clock }) => {
+  await page.addInitScript(() => Reflect.deleteProperty(window, 'RTCPeerConnection'));
+  await clock.set(MORNING);
+});
+
+test('the local version connects without media, and says so', async ({ page, server, clock }) => {
+  const { member } = await bookedConsultation(server);
+  await clock.set(SLOT_START);
+  await allowDevices(page);
+  await openAppAs(page, member, '/consult');
+  await button(page, 'Join').click();
+  await expect(button(page, 'Join call')).toBeEnabled();
+  expect(await devicesInUse(page)).toEqual(['video']);
+  await expectAccessible(page);
+
+  await button(page, 'Mute').press('Enter');
+  await button(page, 'Join call').click();
+  await expect(words(page, 'Connected')).toBeVisible();
+  await expect(words(page, 'No sound or picture')).toBeVisible();
+  await expect(button(page, 'Unmute')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Hang up').click();
+  await expect(page.getByRole('region', { name: 'Upcoming' })).toBeVisible();
+  await expect.poll(() => devicesInUse(page)).toEqual([]);
+});
+
+test('a denied microphone gives instructions, and a denied camera goes audio-only', async ({
+  page,
+  context,
+  server,
+  clock,
+}) => {
+  const { member, booking } = await bookedConsultation(server);
+  await clock.set(SLOT_START);
+  await allowDevices(page, []);
+  await openAppAs(page, member, `/call/${booking.roomId}`);
+  await expect(words(page, 'The call needs your microphone')).toBeVisible();
+  expect((await member.call<Consultations>('GET', '/consultations')).bookings).toMatchObject([
+    { memberJoined: true },
+  ]);
+  await expectAccessible(page);
+
+  await context.grantPermissions(['microphone']);
+  await button(page, 'Try again').click();
+  await expect(words(page, 'Audio only')).toBeVisible();
+  await expect(button(page, 'Start camera')).toBeDisabled();
+  await expectAccessible(page);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('region', { name: 'Upcoming' })).toBeVisible();
+});
+
+test('a call opened too early says when it opens, and offline that it needs a connection', async ({
+  page,
+  context,
+  server,
+}) => {
+  const { member, booking } = await bookedConsultation(server);
+  await openAppAs(page, member, `/call/${booking.roomId}`);
+  await expect(words(page, 'The call opens 5 minutes before the start.')).toBeVisible();
+  await expectAccessible(page);
+  await context.setOffline(true);
+  await expect(words(page, 'Needs a connection')).toBeVisible();
+});

@@ -1,0 +1,31 @@
+import type { ConsultBooking, ConsultSlot } from '@back-and-neck/domain';
+import type { Page } from '@playwright/test';
+import { memberWithPlan, signInByApi, type Account } from './accounts';
+import type { TestServer } from './server';
+
+export const MORNING = '2027-03-16T09:00:00Z';
+export const SLOT_START = '2027-03-16T16:00:00.000Z';
+export const PHYSIO_NAME = 'Test Physio';
+export const MEMBER_NAME = 'Test Member';
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const words = (page: Page, text: string) => page.getByText(text, { exact: true });
+
+export async function newPhysio(server: TestServer): Promise<Account> {
+  await server.admin('make-physio', (await signInByApi(server, 'physio')).userId, PHYSIO_NAME);
+  return signInByApi(server, 'physio');
+}
+
+export const offerSlot = (physio: Account, startsAt = SLOT_START) =>
+  physio.call<ConsultSlot>('POST', '/availability', { startsAt });
+
+/** Set the clock to MORNING first, so that the trial covers the slot. */
+export async function bookedConsultation(server: TestServer) {
+  const [physio, member] = await Promise.all([newPhysio(server), memberWithPlan(server)]);
+  const slotId = (await offerSlot(physio)).id;
+  const booking = await member.call<ConsultBooking>('POST', '/bookings', {
+    slotId,
+    displayName: MEMBER_NAME,
+  });
+  return { physio, member, booking };
+}
