@@ -6,6 +6,10 @@ tips:
   - text: Stop and get medical advice if you notice new numbness, weakness, dizziness, or pain spreading down a limb.
   - text: Tie your session to something you already do, such as your morning drink or getting home.
   - text: New exercise can leave you a little achy. It should settle within a day. If it doesn't, do less next time.
+  - text: In bed, try a pillow between your knees on your side, or under them on your back.
+    region: low_back
+  - text: A good pillow keeps your head about level with your spine. A folded towel can fine-tune its height.
+    region: neck
   - text: Resting in bed for long tends to make stiffness worse. Gentle movement is usually kinder.
   - text: Keep breathing as you hold a position. If you can't talk, ease off a little.
   - text: A warm pack for 15 minutes can make moving easier. Wrap it in a towel, and don't sleep on it.
@@ -14,6 +18,10 @@ tips:
   - text: Poor sleep can turn pain up. A regular bedtime is a small thing that may help.
   - text: To get up from the floor, roll onto your side, come onto hands and knees, and use a chair.
   - text: A flare-up is unpleasant, but it doesn't wipe out your work. Go smaller and slower for a few days.
+  - text: To get out of a car, swing both legs out first, then lean forward and stand.
+    region: low_back
+  - text: Check your jaw and shoulders now and then. If they have crept tight, breathe out and let them go.
+    region: neck
   - text: Stress can tighten muscles and sharpen pain. Three slow breaths out are always within reach.
   - text: Slow movements give you time to notice what feels fine. There is no prize for finishing early.
   - text: Split big jobs into short spells. Ten minutes of cleaning, then a change, is easier than an hour.
@@ -23,19 +31,11 @@ tips:
   - text: If pain wakes you every night, or is getting steadily worse, talk to a doctor.
   - text: Keep up the things you enjoy, even in a smaller way. A good afternoon is good for pain, too.
   - text: Build up one thing at a time. Go a little longer or a little harder, but not both at once.
+  - text: Think about what you'd like to keep doing. A few moves, two or three times a week, is a fine habit.
   - text: Painless clicks and creaks are common when joints move. On their own they are rarely a worry.
   - text: Company helps. Ask someone to join you for a walk, or for today's session.
   - text: Pick two moves that feel good, and remember them. They are your first step on a stiff day.
   - text: "Walking, swimming, cycling or dancing: the best exercise is the one you'll want to do again."
-  - text: Think about what you'd like to keep doing. A few moves, two or three times a week, is a fine habit.
-  - text: In bed, try a pillow between your knees on your side, or under them on your back.
-    region: low_back
-  - text: To get out of a car, swing both legs out first, then lean forward and stand.
-    region: low_back
-  - text: A good pillow keeps your head about level with your spine. A folded towel can fine-tune its height.
-    region: neck
-  - text: Check your jaw and shoulders now and then. If they have crept tight, breathe out and let them go.
-    region: neck
   - text: Get up about every half hour. Even one minute on your feet makes a change.
     trigger: sitting
   - text: Take phone calls standing up, or walking around the room.

@@ -1,4 +1,4 @@
-import { CST, isMap, isNode, isScalar, LineCounter, parseDocument, Parser, type Document } from 'yaml';
+import { CST, isAlias, isMap, isNode, isScalar, LineCounter, parseDocument, Parser, visit, type Document } from 'yaml';
 import type * as z from 'zod';
 import { readBytes } from './folder';
 import { ContentError, reject, type Place } from './issues';
@@ -43,12 +43,17 @@ function offsetOf(document: Document, path: readonly PropertyKey[]): number {
   return isNode(node) && node.range ? node.range[0] : offsetOf(document, parentPath);
 }
 
-function valueOf(file: string, document: Document): unknown {
-  try {
-    return document.toJS({ maxAliasCount: 0 });
-  } catch {
-    return reject(file, 'Aliases (*name) are not supported. Put quotes around text that starts with *');
-  }
+/** YAML reads some ordinary text as syntax, and would drop part of it without a word. */
+function refuseMisreadText(file: string, document: Document, lines: LineCounter): void {
+  visit(document, {
+    Node: (_, node) => {
+      const { line } = lines.linePos(node.range?.[0] ?? 0);
+      if (isAlias(node)) reject(file, 'Put quotes around text that starts with *', line);
+      if (node.anchor) reject(file, 'Put quotes around text that starts with &', line);
+      const isCutAtHash = isScalar(node) && node.type === 'PLAIN' && typeof node.value === 'string' && /^\S/.test(node.comment ?? '');
+      if (isCutAtHash) reject(file, 'Put quotes around text that holds a #, or a space after the # of a comment', line);
+    },
+  });
 }
 
 export function readYamlFile<Value>(dir: string, file: string, schema: z.ZodType<Value>): YamlFile<Value> {
@@ -59,12 +64,13 @@ export function readYamlFile<Value>(dir: string, file: string, schema: z.ZodType
   // Later syntax errors mostly follow from the first.
   const [fault] = [...document.errors, ...document.warnings];
   if (fault) reject(file, `Not valid YAML: ${fault.message}`, lines.linePos(fault.pos[0]).line);
+  refuseMisreadText(file, document, lines);
 
   const placeOf = (path: readonly PropertyKey[]): Place => ({
     file,
     line: lines.linePos(offsetOf(document, path)).line,
   });
-  const parsed = schema.safeParse(valueOf(file, document), { reportInput: true });
+  const parsed = schema.safeParse(document.toJS(), { reportInput: true });
   if (parsed.success) return { value: parsed.data, placeOf };
   const faults = parsed.error.issues.flatMap(explainShapeIssue);
   throw new ContentError(faults.map(({ path, message }) => ({ ...placeOf(path), message })));

@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync, statSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { copyOfContent } from '../../../../packages/content/test/folders';
+import { POSTGRES_URL } from '../../test/databases';
+import { startTestServer, type TestServer } from '../../test/harness';
+import { programOf, sendIntake } from '../../test/program';
+import { lockFolder } from '../db/folder-lock';
+import { latestCatalog } from '../modules/content/queries';
+import { adminCommand } from './command';
+
+let server: TestServer;
+let unlock: () => Promise<void>;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  const { DATA_DIR, DATABASE_URL = '' } = server.app.config;
+  // A server on the embedded database holds this lock. The test server's is in memory.
+  unlock = await lockFolder(DATA_DIR);
+  vi.stubEnv('DATA_DIR', DATA_DIR).stubEnv('DATABASE_URL', DATABASE_URL);
+  vi.useFakeTimers({ toFake: ['Date'], now: server.app.clock() });
+});
+afterAll(async () => {
+  await unlock();
+  await server.close();
+});
+
+async function admin(...args: string[]) {
+  const printed = vi.spyOn(console, 'log').mockClear().mockReturnValue();
+  const command = adminCommand();
+  for (const one of command.commands) one.exitOverride().configureOutput({ writeErr: () => undefined });
+  await command.parseAsync(args, { from: 'user' });
+  return printed.mock.calls.join('\n');
+}
+
+test('make-physio gives the role and the name to that account alone', async () => {
+  const [chosen, other] = [await server.member(), await server.member()];
+  await admin('make-physio', ` ${chosen.id.toUpperCase()} `, "Test O'Physio");
+  expect((await programOf(chosen)).account).toMatchObject({ role: 'physio', displayName: "Test O'Physio" });
+  expect((await programOf(other)).account.role).toBe('member');
+});
+
+test('grant opens access for that many days', async () => {
+  const member = await server.member();
+  const expiresAt = '2027-03-31T09:00:00.000Z';
+  expect(await admin('grant', member.id, '30')).toContain(expiresAt);
+  expect((await programOf(member)).entitlement).toMatchObject({ status: 'active', expiresAt });
+});
+
+test.each([
+  [['grant', randomUUID(), '30'], 'There is no account'],
+  [['grant', 'me', '30'], 'Copy the account id from Profile'],
+  [['grant', randomUUID(), '1.5'], 'Give a whole number of days'],
+  [['make-physio', randomUUID(), ' '], 'Enter a name'],
+  [['review', 'Test Physio', 'nowhere', '--date', '01/02/2027'], 'Write it as YYYY-MM-DD'],
+  [['review', 'Test Physio', 'nowhere', '--date', '2027-04-01'], 'has not come yet'],
+  [['publish', 'nowhere'], 'There is no such folder'],
+])('%j is refused with its cause', async (args, cause) => {
+  await expect(admin(...args)).rejects.toThrow(cause);
+});
+
+test('content is checked, reviewed, tried and published from where the command was typed', async () => {
+  const copy = copyOfContent();
+  vi.stubEnv('INIT_CWD', dirname(copy.dir));
+  const folder = basename(copy.dir);
+  const version = async () => (await latestCatalog(server.db)).version;
+
+  const place = copy.edit('exercises/bridge.yaml', /title: .*/, 'title: [Hip lift]');
+  for (const command of ['check', 'publish']) await expect(admin(command, folder)).rejects.toThrow(place);
+  copy.edit('exercises/bridge.yaml', /title: .*/, 'title: Hip lift');
+  expect(await admin('check', folder)).toContain('The content is valid');
+
+  await admin('sheet', folder, '--out', join(folder, 'sheet.html'));
+  expect(copy.read('sheet.html').includes('Hip lift')).toBe(true);
+  await admin('review', 'Test Physio', folder, '--date', '2027-02-27');
+  expect(await admin('publish', folder, '--dry-run')).toContain(
+    'Exercise bridge: title "Bridge" → "Hip lift"',
+  );
+  expect(await version()).toBe(1);
+
+  expect(await admin('publish', folder)).toContain('Published version 2');
+  expect(await admin('publish', folder)).toContain('Nothing to publish');
+  const { planContent } = await sendIntake(await server.member());
+  expect(planContent!.review).toEqual({ reviewer: 'Test Physio', reviewedOn: '2027-02-27' });
+});
+
+test.skipIf(POSTGRES_URL)(
+  "a running server takes tasks only with the token in the operator's file",
+  async () => {
+    const file = join(server.app.config.DATA_DIR, 'admin.json');
+    expect(statSync(file).mode & 0o777).toBe(0o600);
+    const member = await server.member();
+    const response = await fetch(JSON.parse(readFileSync(file, 'utf8')).origin, {
+      method: 'POST',
+      headers: { ...member.headers, 'content-type': 'application/json' },
+      body: JSON.stringify({ kind: 'make-physio', accountId: member.id, name: 'Me' }),
+    });
+    expect(response.status).toBe(401);
+    expect((await programOf(member)).account.role).toBe('member');
+  },
+);
