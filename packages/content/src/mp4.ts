@@ -6,6 +6,7 @@ const PHONE_AUDIO = /^mp4a\.40/;
 const FULL_HD_PIXELS = 1920 * 1080;
 
 function parse(bytes: Uint8Array): ISOFile | null {
+  if (new TextDecoder().decode(bytes.subarray(4, 8)) !== 'ftyp') return null;
   const file = createFile();
   // Without a handler the library prints its errors. A failed parse shows in what is missing below.
   file.onError = (): void => undefined;

@@ -39,7 +39,7 @@ async function publish(db: Database, folder: string, dryRun: boolean, now: Date)
   const report = [...warningLines(content), ...changes];
   if (changes.length === 0) return [...report, `Nothing to publish: version ${latest?.version} is the same.`];
   if (dryRun) return [...report, 'Dry run: nothing was published.'];
-  const { version } = await publishContent(db, content, 'admin', now);
+  const version = await publishContent(db, content, 'admin', now);
   return [...report, `Published version ${version}. New plans use it, and running plans keep theirs.`];
 }
 

@@ -47,8 +47,9 @@ describe('a restart', () => {
     const { server, retitle, publish, latest } = await serverOnCopy();
     retitle('Hip lift');
     await publish();
+    expect((await server.another()).logs).toEqual([]);
     retitle('Bridge');
-    await server.another();
+    expect((await server.another()).logs.join()).toContain('npm run admin -- publish');
     expect(await latest()).toEqual([2, 'Hip lift']);
   });
 

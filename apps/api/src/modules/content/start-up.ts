@@ -4,18 +4,22 @@ import { OperatorError } from '../../operator-error';
 import { publishContent } from './publish';
 import { latestVersion, saveFolderStamp } from './queries';
 
+const ADMIN_VERSION_KEPT =
+ 'The content folder differs from the version that an admin published, which stays in use. To replace it: npm run admin -- publish';
+
 /** Fills an empty database. Local mode also follows edits to the folder, until an admin publishes. */
 export const contentAtStartUp: Routes = async ({ db, config, clock, log }) => {
   const latest = await latestVersion(db);
-  if (latest && (config.production || latest.publishedBy === 'admin')) return;
+  if (latest && config.production) return;
   const stamp = folderStamp(config.CONTENT_DIR);
   if (latest?.folderStamp === stamp) return;
 
   try {
     const content = loadContent(config.CONTENT_DIR);
     if (content.warnings.length > 0) log.warn(`The content has warnings:\n${describeIssues(content.warnings)}`);
-    const { version } = await publishContent(db, content, 'start_up', clock());
-    await saveFolderStamp(db, version, stamp);
+    const version = await publishContent(db, content, 'start_up', clock());
+    if (version === null) log.warn(ADMIN_VERSION_KEPT);
+    else await saveFolderStamp(db, version, stamp);
   } catch (error) {
     if (!(error instanceof ContentError)) throw error;
     const rejection = `The content in ${config.CONTENT_DIR} was rejected`;
