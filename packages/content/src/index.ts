@@ -6,3 +6,4 @@ export type { MediaFile } from './media';
 export { writeReviewRecord } from './review';
 export { folderStamp } from './stamp';
 export { renderReviewSheet } from './review-sheet/sheet';
+export { readYamlFile } from './yaml-file';

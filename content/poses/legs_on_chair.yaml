@@ -1,0 +1,4 @@
+posture: legsOnChair
+start: { arms: onBelly }
+breathing: true
+mistake: { region: legs, pose: { head: { bend: 20 } } }

@@ -1,0 +1,3 @@
+posture: onSide
+end: {}
+mistake: { region: neck, pose: { head: { bend: 20 } } }

@@ -1,0 +1,3 @@
+posture: faceDown
+breathing: true
+mistake: { region: neck, pose: { head: { bend: 20 } } }
