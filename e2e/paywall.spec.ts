@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { signInByApi } from './support/accounts';
 import { expectAccessible } from './support/axe';
 import { openPaywall, setBillingFault, startFreeTrial } from './support/billing';
+import { openTab, press } from './support/intake';
 import type { TestServer } from './support/server';
 import { expect, test } from './support/test';
 
@@ -38,7 +39,7 @@ test('whoever misses the last seat is told, and sees the standard price before a
   const member = await openPaywall(page, server);
   await expect(page.getByRole('radio', { name: 'Monthly · $6.99 a month' })).toBeChecked();
   await takeSeats(server, 1, 'rival');
-  await button(page, 'Start free trial').click();
+  await press(page, 'Start free trial');
 
   await expect(page.getByRole('alert')).toContainText('early price is no longer available');
   await expect(page.getByRole('radio', { name: 'Monthly · $9.99 a month' })).toBeChecked();
@@ -56,14 +57,14 @@ test('each failure has its own message, and a lost reply starts no second purcha
   clock,
 }) => {
   const member = await openPaywall(page, server);
-  await button(page, 'Restore purchases').click();
+  await press(page, 'Restore purchases');
   await expect(page.getByRole('alert')).toContainText('no running subscription');
   for (const [fault, words] of [
     ['refuse', 'refused'],
     ['timeout', 'too long'],
   ] as const) {
     await setBillingFault(page, fault);
-    await button(page, 'Start free trial').click();
+    await press(page, 'Start free trial');
     await expect(page.getByRole('alert')).toContainText(words);
   }
   await expectAccessible(page);
@@ -72,7 +73,7 @@ test('each failure has its own message, and a lost reply starts no second purcha
   await page.route('**/entitlements/record', (route) => route.fetch().then(() => route.abort()), {
     times: 1,
   });
-  await button(page, 'Start free trial').click();
+  await press(page, 'Start free trial');
   await expect(page.getByRole('alert')).toContainText('Needs a connection');
   await startFreeTrial(page);
 
@@ -86,9 +87,9 @@ test('each failure has its own message, and a lost reply starts no second purcha
 test('a purchase that never reached the server can be restored', async ({ page, server }) => {
   await openPaywall(page, server);
   await page.route('**/entitlements/record', (route) => route.abort(), { times: 1 });
-  await button(page, 'Start free trial').click();
+  await press(page, 'Start free trial');
   await expect(page.getByRole('alert')).toBeVisible();
-  await button(page, 'Restore purchases').click();
+  await press(page, 'Restore purchases');
   await expect(button(page, 'Start')).toBeEnabled();
 });
 
@@ -103,7 +104,7 @@ test('grace keeps access, a lapse locks it, and the return has the standard pric
   await clock.advance(8 * DAY_MS);
   await expect.poll(async () => (await member.program()).entitlement.status).toBe('grace');
   await expect(button(page, 'Start')).toBeEnabled();
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await expect(page.getByText(/last payment failed.*15 March 2027/)).toBeVisible();
   await expectAccessible(page);
 
@@ -114,7 +115,7 @@ test('grace keeps access, a lapse locks it, and the return has the standard pric
   await page.getByRole('button', { name: 'See plans' }).click();
   await expect(page.getByRole('radio', { name: 'Monthly · $9.99 a month' })).toBeChecked();
   await expectAccessible(page);
-  await button(page, 'Subscribe').click();
+  await press(page, 'Subscribe');
   await expect(button(page, 'Start')).toBeEnabled();
 });
 
@@ -124,10 +125,10 @@ test('the terms and privacy pages open, prices that fail to load can be retried,
 }) => {
   await openPaywall(page, server);
   for (const name of ['Terms of use', 'Privacy']) {
-    await button(page, name).click();
+    await press(page, name);
     await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
     await expectAccessible(page);
-    await button(page, 'Back').click();
+    await press(page, 'Back');
   }
 
   await setBillingFault(page, 'timeout');
@@ -135,10 +136,10 @@ test('the terms and privacy pages open, prices that fail to load can be retried,
   await expect(page.getByText('The prices didn’t load')).toBeVisible({ timeout: 15_000 });
   await expectAccessible(page);
   await setBillingFault(page, null);
-  await button(page, 'Try again').click();
+  await press(page, 'Try again');
   await expect(page.getByRole('radio')).toHaveCount(2);
 
-  await button(page, 'Close').click();
+  await press(page, 'Close');
   await expect(button(page, 'Unlock your plan')).toBeVisible();
   await expect(button(page, 'Start')).toHaveCount(0);
 });

@@ -3,10 +3,10 @@ import { someLog } from '../packages/domain/test/builders';
 import { memberWithPlan, openAppAs } from './support/accounts';
 import { expectAccessible } from './support/axe';
 import { openPaywall, startFreeTrial } from './support/billing';
+import { openTab, press } from './support/intake';
 import { signInFromWelcome } from './support/sign-in';
 import { expect, test } from './support/test';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name }).click();
 const storedKeys = (page: Page) => page.evaluate(() => Object.keys(localStorage));
 
 test('reminder settings are saved by keyboard, a failed save says so, and the browser says where they come', async ({
@@ -46,10 +46,10 @@ test('reminders are offered once, after the first session', async ({ page, serve
 test('Profile shows the plan and its renewal date, and switches to annual', async ({ page, server }) => {
   const member = await openPaywall(page, server);
   await startFreeTrial(page);
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await expect(page.getByText('Monthly plan, early price')).toBeVisible();
   await expect(page.getByText('Free trial · Renews on 8 March 2027')).toBeVisible();
-  await press(page, 'Annual plan');
+  await page.getByRole('button', { name: 'Annual plan' }).click();
   await expect(page.getByText('Your early monthly price ends')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Switch to annual');
@@ -71,7 +71,7 @@ test('deleting the account reminds of the store, survives a failure, and clears 
 }) => {
   const member = await openPaywall(page, server);
   await startFreeTrial(page);
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await press(page, 'Delete account');
   await expect(page.getByText('Cancel your subscription in the store')).toBeVisible();
   await page.route('**/account', (route) => route.abort(), { times: 1 });

@@ -4,12 +4,13 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { PlanIntro } from '@/components/plan/PlanIntro';
-import { AppText, Button, IconButton, Notice, Screen } from '@/components/ui';
+import { AppText, Button, IconButton, Screen } from '@/components/ui';
 import { useCurrentPlan } from '@/lib/query/useCurrentPlan';
 import { useOffer, usePurchase } from '@/lib/subscription/usePurchase';
 import { NoPaymentNote } from './NoPaymentNote';
 import { OfferFallback } from './OfferFallback';
 import { PlanChoices } from './PlanChoices';
+import { PurchaseFailure } from './PurchaseFailure';
 import { priceLine, RENEWAL_TERMS } from './productWords';
 
 function leaveForToday(): void {
@@ -31,7 +32,7 @@ export function PaywallScreen(): ReactElement {
 
   const footer = (failure || chosen) && (
     <>
-      {!!failure && <Notice tone="danger" text={failure} alert />}
+      <PurchaseFailure text={failure} />
       {offer && chosen && (
         <>
           <AppText variant="label" className="text-center">

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { NoPaymentNote } from '@/components/paywall/NoPaymentNote';
 import { OfferFallback } from '@/components/paywall/OfferFallback';
+import { PurchaseFailure } from '@/components/paywall/PurchaseFailure';
 import { priceLine, RENEWAL_TERMS } from '@/components/paywall/productWords';
 import { AppText, Button, Notice, Sheet, toast } from '@/components/ui';
 import { useOffer, usePurchase } from '@/lib/subscription/usePurchase';
@@ -19,7 +20,7 @@ export function AnnualSheet({ losesEarlyPrice, onClose }: AnnualSheetProps): Rea
   });
   const footer = annual && (
     <>
-      {!!failure && <Notice tone="danger" text={failure} alert />}
+      <PurchaseFailure text={failure} />
       <Button
         label="Switch to annual"
         busy={!!pending}

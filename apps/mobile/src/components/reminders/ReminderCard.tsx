@@ -15,7 +15,7 @@ export function ReminderCard({ account }: { account: Account }): ReactElement {
       <ListRow
         icon={Bell}
         title="Daily reminder"
-        detail="One a day, and none once you’re done"
+        detail="None on a day that’s done"
         trailing={
           <Toggle
             label="Daily reminder"

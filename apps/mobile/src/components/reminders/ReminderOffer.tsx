@@ -29,11 +29,7 @@ export function ReminderOffer(): ReactElement | null {
 
   return (
     <Card flush>
-      <ListRow
-        icon={Bell}
-        title="Would a daily reminder help?"
-        detail="Pick a time. None comes once you’re done."
-      />
+      <ListRow icon={Bell} title="Would a daily reminder help?" detail="Pick a time that suits you." />
       <View className="gap-2 px-gutter pb-1">
         <SlotPicker
           value={saving?.reminderSlot ?? null}

@@ -14,12 +14,12 @@ export function useStatusReports(): void {
   const userId = useUserId();
   const entitlement = useProgram().data?.entitlement;
   const { now } = useClock();
-  const isRenewalDue = !!entitlement?.willRenew && !hasAccess(entitlement, now);
+  const isLocked = !!entitlement && !hasAccess(entitlement, now);
   useQuery({
-    queryKey: ['store-status', userId, isRenewalDue],
+    queryKey: ['store-status', userId, isLocked],
     enabled: !!entitlement,
     staleTime: 0,
-    refetchInterval: isRenewalDue && RENEWAL_RETRY_MS,
+    refetchInterval: isLocked && entitlement.willRenew && RENEWAL_RETRY_MS,
     queryFn: async () => {
       const report = await billingService.getStatus();
       return report && recordPurchase(userId, report);

@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import { renderOnPhone } from '@test/render';
+import { http } from '@/lib/api/client';
+import { completeSignIn, useAccountStore } from '@/lib/auth/account';
+import { userKey, writeRecord } from '@/lib/storage/records';
+import { useUnsent } from '@/lib/stores/unsent';
+import { someLog } from '../../../../../packages/domain/test/builders';
+import { AccountCard } from './AccountCard';
+
+const OWN_KEY = userKey('a', 'unsent');
+const OTHERS_KEY = userKey('b', 'unsent');
+const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+
+async function expectWelcomeWith(keys: string[]) {
+  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual(keys));
+  expect(useAccountStore.getState().phase).toBe('welcome');
+}
+
+beforeEach(async () => {
+  http.defaults.adapter = async (config) => {
+    const response = { config, status: 401, statusText: '', headers: {}, data: {} };
+    throw new AxiosError('Signed out', undefined, config, undefined, response);
+  };
+  await AsyncStorage.clear();
+  await Promise.all([OWN_KEY, OTHERS_KEY].map((key) => writeRecord(key, true)));
+  await completeSignIn({ token: 'token', userId: 'a', role: 'member' });
+  useUnsent.setState({ logs: [someLog(), someLog()] });
+  renderOnPhone(<AccountCard />);
+});
+
+test('signing out warns of unsent sessions, and keeps them', async () => {
+  press('Sign out');
+  expect(screen.getByText('2 sessions are not sent yet')).toBeTruthy();
+  expect(useAccountStore.getState().phase).toBe('signedIn');
+  press('Sign out anyway');
+  await expectWelcomeWith([OWN_KEY, OTHERS_KEY]);
+});
+
+test("a deletion that is retried after a lost reply still clears the phone, and only of this member's data", async () => {
+  press('Delete account');
+  press('Delete everything');
+  await expectWelcomeWith([OTHERS_KEY]);
+});
