@@ -17,6 +17,13 @@ test('files saved on Windows, with stray spaces, empty lines and hidden files, l
   expect(loadContent(copy.dir).catalog).toEqual(shipped);
 });
 
+test('text pasted from a web page or saved on an old Mac loads the same', () => {
+  const copy = copyOfContent();
+  copy.edit(BRIDGE, /title: .*/, 'title: Releve\u0301');
+  copy.write(BRIDGE, copy.read(BRIDGE).replaceAll(' ', '\u00A0').replaceAll('\n', '\r'));
+  expect(loadContent(copy.dir).catalog.exercises.bridge).toEqual({ ...shipped.exercises.bridge, title: 'Relev\u00E9' });
+});
+
 describe('an error names the file, the line and the cause', () => {
   test.each([
     [BRIDGE, /reps: .*/, 'reps: eight', 'reps: Invalid input: expected number, received string (found "eight")'],
@@ -27,7 +34,7 @@ describe('an error names the file, the line and the cause', () => {
     [BRIDGE, /cue: .*/, 'cue: *Slowly*', 'Put quotes around text that starts with *'],
     [BRIDGE, /cue: .*/, 'cue: Lift for #3 breaths', 'Put quotes around text that holds a #'],
     [BRIDGE, /  - .*/, '  - First: lie down', 'steps: Expected text. Put quotes around text that holds a colon'],
-    [BRIDGE, /  - /, '\t- ', 'Not valid YAML: Tabs are not allowed as indentation'],
+    [BRIDGE, /  - /, '\t- ', 'Indent with spaces, not tabs'],
     [BRIDGE, /needs: .*/, `needs: ${'['.repeat(20_000)}`, 'Values are nested over the limit of 10 levels'],
     [BRIDGE, /easierVariantId: .*/, 'easierVariantId: lunge', 'There is no exercise "lunge"'],
     [BRIDGE, /easierVariantId: .*/, 'easierVariantId: bridge_march', 'The easier variants go round in a cycle'],

@@ -13,11 +13,20 @@ export interface YamlFile<Value> {
   placeOf: (path: readonly PropertyKey[]) => Place;
 }
 
+const BAD_LINES = [
+  [/[\uFFFD\0]/, 'This is not UTF-8 text. Save the file as UTF-8'],
+  [/^\t\s*[^\s#]/, 'Indent with spaces, not tabs'],
+] as const;
+
+/** Text that looks the same reads the same, whatever saved it or wherever it was pasted from. */
 function readText(dir: string, file: string): string {
   const text = new TextDecoder().decode(readBytes(dir, file, MAX_KILOBYTES));
-  const badLine = text.split('\n').findIndex((line) => /[\uFFFD\0]/.test(line));
-  if (badLine >= 0) reject(file, 'This is not UTF-8 text. Save the file as UTF-8', badLine + 1);
-  return text;
+  const lines = text.normalize().replaceAll('\u00A0', ' ').split(/\r\n?|\n/);
+  for (const [pattern, cause] of BAD_LINES) {
+    const index = lines.findIndex((line) => pattern.test(line));
+    if (index >= 0) reject(file, cause, index + 1);
+  }
+  return lines.join('\n');
 }
 
 /** Runs on the parser's tokens, because building a document recurses as deep as the file nests. */
