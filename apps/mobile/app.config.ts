@@ -14,6 +14,7 @@ const appConfig: ExpoConfig = {
   version: '0.1.0',
   scheme: 'backandneck',
   orientation: 'portrait',
+  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID },
   android: {

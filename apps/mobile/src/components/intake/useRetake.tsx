@@ -13,7 +13,7 @@ export function useRetake(): { askToRetake: () => void; retakeSheet: ReactElemen
     setAsking(false);
     // An unfinished draft carries on. One that reached its end must not preselect anything.
     if (['stopped', 'accepted'].includes(useIntakeDraft.getState().stage)) discardDraft();
-    router.push('/intake');
+    router.navigate('/intake');
   }
 
   return {

@@ -39,7 +39,7 @@ export function PlanIntro({ view: { plan, content } }: { view: PlanView }): Reac
       )}
       <View className="flex-row flex-wrap gap-1.5">
         {content.weeks.map(({ name }, index) => (
-          <View key={name} accessible className="grow basis-[4.25rem]">
+          <View key={name} accessible className="grow basis-[3.75rem]">
             <View className="mb-1 h-7 justify-end">
               <View className={`rounded-sm bg-teal ${WEEK_BAR_HEIGHTS[index]}`} />
             </View>

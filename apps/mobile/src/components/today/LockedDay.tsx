@@ -16,7 +16,7 @@ export function LockedDay({ view }: { view: PlanView }): ReactElement {
             ? `Your subscription has ended. Your history is kept, and you can carry on from Day ${view.standing.dayNumber}.`
             : 'Your plan waits for you. Day 1 begins on the day you unlock it.'}
         </AppText>
-        <Button label="Unlock your plan" icon={LockOpen} onPress={() => router.push('/paywall')} />
+        <Button label="Unlock your plan" icon={LockOpen} onPress={() => router.navigate('/paywall')} />
       </View>
       <ExerciseList view={view} dayNumber={1} />
     </DayCard>

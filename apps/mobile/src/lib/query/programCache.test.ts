@@ -1,0 +1,80 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { TestProviders } from '@test/render';
+import { answerCalls, MEMBER, planContentFor, programWith } from '@test/server';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { acceptDisclaimer, completeSignIn, restoreSignIn } from '@/lib/auth/account';
+import { userKey, writeRecord } from '@/lib/storage/records';
+import { useUnsent } from '@/lib/stores/unsent';
+import { PLAN_ID, someLog } from '../../../../../packages/domain/test/builders';
+import { queryClient } from './client';
+import { patchProgram, refreshProgram } from './programCache';
+import { useCurrentPlan } from './useCurrentPlan';
+
+const WORKING = {
+  'GET /program': () => ({ data: programWith() }),
+  [`GET /plans/${PLAN_ID}`]: () => ({ data: planContentFor() }),
+};
+const openPlan = () => renderHook(() => useCurrentPlan(), { wrapper: TestProviders });
+
+async function openedPlan() {
+  const hook = openPlan();
+  await waitFor(() => expect(hook.result.current.data).toBeTruthy());
+  return hook;
+}
+
+async function restart() {
+  queryClient.clear();
+  await restoreSignIn();
+}
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  useUnsent.setState({ logs: [] });
+  answerCalls(WORKING);
+  acceptDisclaimer();
+  await completeSignIn(MEMBER);
+});
+
+it('has the plan on the first frame after a restart, while the server is silent', async () => {
+  (await openedPlan()).unmount();
+  answerCalls({ 'GET /program': () => new Promise(() => undefined) });
+  await restart();
+  expect(openPlan().result.current.data?.content.days).toHaveLength(28);
+});
+
+it('rebuilds a damaged cache and leaves the queue alone', async () => {
+  (await openedPlan()).unmount();
+  const queued = userKey(MEMBER.userId, 'queue/1');
+  await writeRecord(queued, 1);
+  for (const name of ['program', `plan/${PLAN_ID}`])
+    await AsyncStorage.setItem(userKey(MEMBER.userId, `cache/${name}`), '{');
+  await restart();
+  await openedPlan();
+  expect(await AsyncStorage.getItem(userKey(MEMBER.userId, 'cache/program'))).toContain(PLAN_ID);
+  expect(await AsyncStorage.getItem(queued)).not.toBeNull();
+});
+
+it('counts an unsent log at once, and keeps the view when a refresh brings nothing new', async () => {
+  const { result } = await openedPlan();
+  act(() => useUnsent.setState({ logs: [someLog()] }));
+  const view = result.current.data;
+  expect(view?.standing.days[0]?.status).toBe('done');
+  await act(refreshProgram);
+  expect(result.current.data).toBe(view);
+});
+
+it('never lets a read that began before a change undo it', async () => {
+  const { result } = await openedPlan();
+  const changed = programWith({ logs: [someLog()] });
+  let finishOldRead = () => {};
+  answerCalls({
+    'GET /program': () => new Promise((resolve) => (finishOldRead = () => resolve({ data: programWith() }))),
+  });
+  await act(async () => void refreshProgram());
+  const calls = answerCalls({ 'GET /program': () => ({ data: changed }) });
+  await act(() => patchProgram(() => changed));
+  await act(async () => finishOldRead());
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(calls).toHaveLength(1);
+  await waitFor(() => expect(result.current.data?.program.logs).toEqual(changed.logs));
+});

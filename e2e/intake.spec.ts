@@ -1,0 +1,165 @@
+import type { PlanContent } from '@back-and-neck/domain';
+import type { Page } from '@playwright/test';
+import { openAppAs, signInByApi } from './support/accounts';
+import { expectDay, startButton } from './support/days';
+import { answerIntake, answerScreening, openTab, press, tapPainLevel } from './support/intake';
+import { signInFromWelcome } from './support/sign-in';
+import { expect, test } from './support/test';
+
+const trialButton = (page: Page) => page.getByRole('button', { name: 'Start free trial' });
+const stopHeading = (page: Page) =>
+  page.getByRole('heading', { name: 'Please see a doctor before you exercise' });
+
+test('acceptance check 1: Red flag stops the intake', async ({ page, server }) => {
+  await signInFromWelcome(page);
+  await answerScreening(page, { flags: [1] });
+
+  await expect(stopHeading(page)).toBeFocused();
+  await expect(page.getByText('See a doctor promptly')).toBeVisible();
+  await expect(page.getByRole('button')).toHaveText(['Edit answers', 'Exit']);
+  const member = await signInByApi(server);
+  await expect.poll(member.program).toMatchObject({ latestIntake: { outcome: 'stopped' }, plans: [] });
+});
+
+test('acceptance check 2: Valid intake creates a plan', async ({ page, server }) => {
+  await signInFromWelcome(page);
+  await answerIntake(page, { location: 'Neck', intensity: 5, minutes: 10 });
+
+  await expect(trialButton(page)).toBeVisible();
+  await expect(page).toHaveURL('/paywall');
+  const member = await signInByApi(server);
+  const { plans } = await member.program();
+  expect(plans).toMatchObject([
+    { replacedOn: null, answers: { location: 'neck', intensity: 5, minutesPref: 10 } },
+  ]);
+  expect((await member.call<PlanContent>('GET', `/plans/${plans[0]!.id}`)).days).toHaveLength(28);
+
+  await press(page, 'Close');
+  await expectDay(page, 1);
+  await expect(startButton(page)).toBeHidden();
+  await openTab(page, 'Plan');
+  await expect(page.getByRole('button', { name: 'Day 1, today' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Day \d+, locked$/ })).toHaveCount(27);
+});
+
+test('an intake with one trigger takes 13 taps', async ({ page, server }) => {
+  await openAppAs(page, await signInByApi(server));
+  await page.evaluate(() =>
+    addEventListener(
+      'pointerdown',
+      () => sessionStorage.setItem('taps', `${Number(sessionStorage.taps ?? 0) + 1}`),
+      true,
+    ),
+  );
+  await answerIntake(page, { triggers: ['Bending'] });
+  await expect(trialButton(page)).toBeVisible();
+  expect(await page.evaluate(() => sessionStorage.taps)).toBe('13');
+});
+
+test('nothing is preselected, and Back and a restart keep the answers', async ({ page, server }) => {
+  const next = page.getByRole('button', { name: 'Next' });
+  await openAppAs(page, await signInByApi(server));
+  await expect(next).toBeDisabled();
+  await page.getByRole('radio', { name: 'Both' }).click();
+  await expect(next).toBeDisabled();
+  await tapPainLevel(page, 0);
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '0 out of 10');
+  await press(page, 'More pain');
+  await next.click();
+  await page.getByRole('radio', { name: 'Under 6 weeks' }).click();
+  await next.click();
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+  for (const flag of [0, 1, 2]) await page.getByRole('radio', { name: 'No' }).nth(flag).click();
+
+  await page.reload();
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(3);
+  await expect(next).toBeDisabled();
+  await press(page, 'Back');
+  await press(page, 'Back');
+  await expect(page.getByRole('radio', { name: 'Under 6 weeks' })).toBeChecked();
+  await press(page, 'Back');
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '1 out of 10');
+});
+
+test('answers sent with no connection become a plan when it returns', async ({ page, context, server }) => {
+  const member = await signInByApi(server);
+  await openAppAs(page, member);
+  await expect(page.getByText('Step 1 of 6')).toBeVisible();
+  await context.setOffline(true);
+  await answerIntake(page);
+  await expect(page.getByRole('alert')).toContainText('Your answers are saved');
+
+  await context.setOffline(false);
+  await expect(trialButton(page)).toBeVisible();
+  expect((await member.program()).plans).toHaveLength(1);
+});
+
+test.describe('when the reply to an intake is lost', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('it is sent again after a restart, and makes one plan', async ({ page, server }) => {
+    const member = await signInByApi(server);
+    await openAppAs(page, member);
+    await page.route('**/intakes', (route) => route.fetch().then(() => route.abort()));
+    await answerIntake(page);
+    await expect(page.getByRole('alert')).toContainText('Your answers are saved');
+    expect((await member.program()).plans).toHaveLength(1);
+
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await page.reload();
+    await expect(trialButton(page)).toBeVisible();
+    expect((await member.program()).plans).toHaveLength(1);
+  });
+});
+
+test('a stop is decided offline, reaches the server later, and can be corrected', async ({
+  page,
+  context,
+  server,
+}) => {
+  const member = await signInByApi(server);
+  await openAppAs(page, member);
+  await expect(page.getByText('Step 1 of 6')).toBeVisible();
+  await context.setOffline(true);
+  await answerScreening(page, { intensity: 9 });
+  await expect(stopHeading(page)).toBeVisible();
+  await context.setOffline(false);
+  await expect.poll(member.program).toMatchObject({ latestIntake: { outcome: 'stopped' }, plans: [] });
+
+  await press(page, 'Edit answers');
+  await press(page, 'Less pain');
+  for (let step = 2; step < 6; step++) await press(page, 'Next');
+  await page.getByRole('radio', { name: '15 minutes' }).click();
+  await press(page, 'Create my plan');
+  await expect(trialButton(page)).toBeVisible();
+  expect((await member.program()).plans).toMatchObject([{ answers: { intensity: 8, minutesPref: 15 } }]);
+});
+
+test('the intake works by keyboard alone, and each new question takes the focus', async ({
+  page,
+  server,
+}) => {
+  const keys = async (question: string, ...presses: string[]) => {
+    await expect(page.getByRole('heading', { name: question })).toBeFocused();
+    for (const key of presses) await page.keyboard.press(key);
+  };
+  const tabs = (count: number) => Array<string>(count).fill('Tab');
+  const member = await signInByApi(server);
+  await openAppAs(page, member);
+
+  await keys('Where does it hurt?', ...tabs(2), 'Space');
+  await keys('How strong', ...tabs(2), 'ArrowRight', 'ArrowRight', 'ArrowUp', ...tabs(3), 'Enter');
+  await keys('How long', 'Tab', 'Enter');
+  await keys('What brings it on?', 'Tab', 'Space', ...tabs(5), 'Space');
+  await keys('Do any of these', ...[1, 2, 3, 4].flatMap(() => [...tabs(2), 'Space']), ...tabs(2), 'Enter');
+  await keys('How much time', 'Tab', 'Space', ...tabs(3), 'Enter');
+
+  await expect(trialButton(page)).toBeVisible();
+  expect((await member.program()).latestIntake?.answers).toMatchObject({
+    location: 'neck',
+    intensity: 3,
+    duration: 'lt6w',
+    triggers: ['sitting'],
+    minutesPref: 10,
+  });
+});
