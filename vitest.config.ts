@@ -12,7 +12,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{packages,tools}/**/*.test.ts', 'apps/api/**/*.test.ts'],
+          include: ['{e2e,packages,tools}/**/*.test.ts', 'apps/api/**/*.test.ts'],
           exclude: ['**/node_modules/**', SYSTEM_TESTS],
         },
       },

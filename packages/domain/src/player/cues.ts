@@ -1,4 +1,5 @@
-import type { BodyPosition, Exercise, ExerciseLibrary } from '../content/exercise';
+import { GET_READY_SECONDS } from '../content/dose';
+import type { Exercise, ExerciseLibrary } from '../content/exercise';
 import { suggestsHelp } from './machine';
 import { currentBeat } from './readout';
 import { exerciseAt, type PlayerState } from './state';
@@ -10,29 +11,25 @@ export interface SessionCue {
   weight: 'change' | 'count';
 }
 
-export const POSITION_PROMPTS: Record<BodyPosition, string> = {
-  standing: 'Stand tall.',
-  sitting: 'Sit on a firm chair.',
-  half_kneeling: 'Kneel on one knee.',
-  all_fours: 'Come onto hands and knees.',
-  face_down: 'Lie face down.',
-  side_lying: 'Lie on your side.',
-  on_back: 'Lie on your back.',
-};
-
-const change = (...parts: (string | false)[]): SessionCue => ({
+const change = (...parts: (string | false | undefined)[]): SessionCue => ({
   words: parts.filter(Boolean).join(' '),
   weight: 'change',
 });
 
-function entryCue(state: PlayerState, exercise: Exercise): SessionCue {
+/** The first step gives the position and the second the movement. It says what the count has time for. */
+function entryCue(state: PlayerState, { title, steps: [position, movement] }: Exercise): SessionCue {
   const afterPain = state.notice?.kind;
-  return change(
-    afterPain === 'skipped' && 'We will leave that one out. Breathe, and let it settle.',
+  const advice = [
+    afterPain === 'skipped' && 'We will leave that one out. Let it settle.',
     afterPain !== undefined && suggestsHelp(state.log) && 'Consider stopping, and asking for advice.',
+  ].filter(Boolean);
+  const longCount = currentBeat(state).endMs >= GET_READY_SECONDS.newPosition * 1000;
+  return change(
+    ...advice,
     afterPain === 'eased' ? 'Here is an easier one:' : 'Get ready:',
-    `${exercise.title}.`,
-    POSITION_PROMPTS[exercise.position],
+    `${title}.`,
+    longCount && position,
+    advice.length === 0 && movement,
   );
 }
 
@@ -42,10 +39,10 @@ function countWords({ kind, opensRep, rep, side }: Beat, { sides, reps }: Exerci
   return `${rep === reps ? 'Last one' : rep}.${sides === 'alternating' ? ' Left.' : ''}`;
 }
 
-function beatCue(beat: Beat, exercise: Exercise): SessionCue {
+function beatCue(previous: Beat, beat: Beat, exercise: Exercise): SessionCue {
   if (beat.kind === 'switch') return change('Switch sides.');
   if (beat.kind === 'rest') return change('And rest.');
-  if (beat.startMs !== beat.countdown.startMs) return { words: countWords(beat, exercise), weight: 'count' };
+  if (beat.countdown === previous.countdown) return { words: countWords(beat, exercise), weight: 'count' };
   return change(beat.side ? `Begin on the ${beat.side}.` : 'Begin.', exercise.cue);
 }
 
@@ -67,5 +64,6 @@ export function cueBetween(
   if (before?.beats !== after.beats) return entryCue(after, exercise);
   if (before.paused) return change('Carry on.');
   const beat = currentBeat(after);
-  return beat === currentBeat(before) ? null : beatCue(beat, exercise);
+  const previous = currentBeat(before);
+  return beat === previous ? null : beatCue(previous, beat, exercise);
 }

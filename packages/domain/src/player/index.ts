@@ -1,3 +1,4 @@
+export * from './advice';
 export * from './cues';
 export * from './machine';
 export * from './offer';

@@ -1,7 +1,7 @@
 import { describeDose, exerciseIn, type EasierOffer } from '@back-and-neck/domain';
-import Feather from 'lucide-react-native/icons/feather';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { ExerciseThumbnail } from '@/components/clips/ExerciseThumbnail';
 import { AppText, Button, Card, IconButton, ListRow, Screen } from '@/components/ui';
 import { beginWith, usePlayer, type PendingOffer } from '@/lib/stores/player';
 import { returnToToday } from './exits';
@@ -40,7 +40,14 @@ export function EasierOfferView({ offer }: { offer: PendingOffer }): ReactElemen
           .map(([plannedId, easierId]) => {
             const easier = exerciseIn(library, easierId);
             const detail = `${describeDose(easier)} · in place of ${exerciseIn(library, plannedId).title}`;
-            return <ListRow key={plannedId} icon={Feather} title={easier.title} detail={detail} />;
+            return (
+              <ListRow
+                key={plannedId}
+                leading={<ExerciseThumbnail exercise={easier} />}
+                title={easier.title}
+                detail={detail}
+              />
+            );
           })}
       </Card>
       <AppText variant="small" color="muted">

@@ -1,4 +1,4 @@
-import { exerciseAt, suggestsHelp } from '@back-and-neck/domain';
+import { currentBeat, exerciseAt, suggestsHelp } from '@back-and-neck/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import { useEffect, useRef, type ReactElement } from 'react';
@@ -24,9 +24,10 @@ function MainButtons(): ReactElement {
 }
 
 export function ExerciseView(): ReactElement {
-  const { beats, showingMistake, advises, upNext } = useSession((session, library) => ({
+  const { beats, showingMistake, gettingReady, advises, upNext } = useSession((session, library) => ({
     beats: session.beats,
     showingMistake: session.showingMistake,
+    gettingReady: currentBeat(session).kind === 'ready',
     advises:
       session.notice?.kind === 'skipped' || (session.notice?.kind === 'eased' && suggestsHelp(session.log)),
     upNext:
@@ -34,6 +35,8 @@ export function ExerciseView(): ReactElement {
         ? `Next: ${exerciseAt(session, library, session.index + 1).title}`
         : 'This is the last exercise',
   }));
+  // Advice leads while the member gets ready, then makes room for the timer.
+  const adviceLeads = advises && gettingReady && !showingMistake;
   const scroller = useRef<ScrollView>(null);
   useEffect(() => keepScreenOn(), []);
   // Nobody is there to scroll, so each new clip must come into view by itself.
@@ -43,12 +46,12 @@ export function ExerciseView(): ReactElement {
     <Screen scrolls={false} footer={<MainButtons />}>
       <PlayerBar />
       <ScrollView ref={scroller} tabIndex={0} contentContainerClassName="pb-gutter">
-        {advises && !showingMistake && (
+        {adviceLeads && (
           <View className="px-gutter pt-gutter">
             <PainAdvice />
           </View>
         )}
-        <SessionClip crowded={advises} />
+        <SessionClip crowded={adviceLeads} />
         <View className="gap-3 px-gutter">
           {showingMistake ? <MistakePanel /> : <TimerPanel />}
           <View className="flex-row items-center gap-3">
@@ -69,6 +72,7 @@ export function ExerciseView(): ReactElement {
           <AppText variant="section" color="muted" className="text-center">
             {upNext}
           </AppText>
+          {advises && !adviceLeads && <PainAdvice quietly />}
           <ExerciseNotes />
         </View>
       </ScrollView>

@@ -8,8 +8,8 @@ import { useSession } from './useSession';
 export const STOP_SIGNS =
   'Stop altogether and see a doctor if you notice dizziness, new numbness or weakness, or pain spreading down an arm or a leg.';
 
-/** What to do after a skip or a third "It hurts". It never waits for a touch. */
-export function PainAdvice(): ReactElement | null {
+/** What to do after a skip or a third "It hurts". It never waits for a touch, and `quietly` it is not announced. */
+export function PainAdvice({ quietly }: { quietly?: boolean }): ReactElement | null {
   const { skipped, needsHelp, exercising } = useSession(({ notice, log, stage }, library) => ({
     skipped: notice?.kind === 'skipped' && exerciseIn(library, notice.exerciseId).title,
     needsHelp: suggestsHelp(log),
@@ -18,7 +18,7 @@ export function PainAdvice(): ReactElement | null {
   if (!skipped && !needsHelp) return null;
   const skipTitle = skipped && `We skipped ${skipped}`;
   const text = needsHelp
-    ? 'Several movements have hurt today. It is fine to stop. Please book a consultation or see a doctor.'
+    ? 'It has hurt several times today, and it is fine to stop. Please book a consultation or see a doctor.'
     : 'It has no easier version. Rest, breathe slowly, and carry on only if the pain settles.';
   return (
     <Notice
@@ -26,7 +26,7 @@ export function PainAdvice(): ReactElement | null {
       icon={HeartHandshake}
       title={skipTitle || 'Time to ask for advice'}
       text={text}
-      alert
+      alert={!quietly}
     >
       {needsHelp && exercising && (
         <Button label="Book a consultation" variant="secondary" onPress={goToConsult} />

@@ -1,4 +1,4 @@
-import { doctorAdviceReason } from '@back-and-neck/domain';
+import { doctorAdviceOn } from '@back-and-neck/domain';
 import type { ReactElement } from 'react';
 import { useCurrentPlan } from '@/lib/query/useCurrentPlan';
 import { DoctorAdvice } from './DoctorAdvice';
@@ -6,14 +6,15 @@ import { QueueNotices } from './QueueNotices';
 import { ResumeCard } from './ResumeCard';
 import { useResumablePlace } from './useResumablePlace';
 
-/** For the top of Today. A single severe rating gets its advice at the rating, and no banner. */
+/** For the top of Today. */
 export function SessionNotices(): ReactElement | null {
   const view = useCurrentPlan().data;
   const place = useResumablePlace(view);
   if (!view) return null;
+  const advice = doctorAdviceOn(view.today, view.program.logs);
   return (
     <>
-      {doctorAdviceReason(view.program.logs) === 'high_twice' && <DoctorAdvice reason="high_twice" />}
+      {advice && <DoctorAdvice reason={advice} />}
       {place && <ResumeCard place={place} content={view.content} />}
       <QueueNotices />
     </>

@@ -69,7 +69,7 @@ export function SessionRecaps(): ReactElement | null {
           title={`Your day ${latest.dayNumber} session`}
           lines={[
             sessionSummary(latest),
-            ...(suggestsHelp(latest) ? ['Several movements hurt. Consider a consultation or a doctor.'] : []),
+            ...(suggestsHelp(latest) ? ['It hurt several times. Consider a consultation or a doctor.'] : []),
           ]}
         />
       )}

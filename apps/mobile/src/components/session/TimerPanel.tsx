@@ -3,7 +3,7 @@ import {
   describeBeat,
   describeDose,
   exerciseAt,
-  POSITION_PROMPTS,
+  type BodyPosition,
   type Beat,
   type Exercise,
 } from '@back-and-neck/domain';
@@ -14,7 +14,18 @@ import { TimerRing } from './TimerRing';
 import { useSession } from './useSession';
 
 const NARROW_WIDTH = 360;
-const WORDS_WIDTH = 140;
+/** With larger text the words need more than this, and go under the ring. */
+const WORDS_WIDTH = 128;
+
+const POSITION_PROMPTS: Record<BodyPosition, string> = {
+  standing: 'Stand tall.',
+  sitting: 'Sit on a firm chair.',
+  half_kneeling: 'Kneel on one knee.',
+  all_fours: 'Come onto hands and knees.',
+  face_down: 'Lie face down.',
+  side_lying: 'Lie on your side.',
+  on_back: 'Lie on your back.',
+};
 
 function guidance({ kind }: Beat, exercise: Exercise): string {
   if (kind === 'ready') return `${POSITION_PROMPTS[exercise.position]} ${describeDose(exercise)}.`;
@@ -33,8 +44,8 @@ export function TimerPanel(): ReactElement {
   return (
     <GradientPanel className="flex-row flex-wrap items-center justify-center gap-gutter rounded-xl p-gutter shadow-raised">
       <TimerRing size={width < NARROW_WIDTH ? 108 : 136} />
-      <View style={{ flexBasis: WORDS_WIDTH * fontScale }} className="shrink grow">
-        <View aria-live="polite" className="min-w-[8.75rem] gap-0.5">
+      <View style={{ flexBasis: WORDS_WIDTH * fontScale }} className="min-w-[8rem] shrink grow">
+        <View aria-live="polite" className="gap-0.5">
           <AppText variant="title" color="white" heading={1}>
             {exercise.title}
           </AppText>

@@ -36,6 +36,15 @@ export function TimerRing({ size }: { size: number }): ReactElement {
           />
         </Svg>
       </View>
+      {!paused && (beat.kind === 'hold' || beat.kind === 'release') && (
+        <Text
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.115, top: size * 0.17 }}
+          className="absolute font-extrabold uppercase text-white"
+        >
+          {beat.kind === 'hold' ? 'Hold' : 'Ease'}
+        </Text>
+      )}
       {/* Already as large as the ring allows, so it ignores the text size. */}
       <Text
         role="timer"

@@ -26,6 +26,13 @@ interface Entry extends QueueRecord {
   place: 'writing' | 'disk' | 'memory' | 'server';
 }
 
+function succeeds(work: Promise<void>): Promise<boolean> {
+  return work.then(
+    () => true,
+    () => false,
+  );
+}
+
 /** One user's logs on their way to the server: stored first, then sent oldest first, one at a time. */
 export class LogQueue {
   private entries = new Set<Entry>();
@@ -67,6 +74,7 @@ export class LogQueue {
     for (const name of this.unreadable) await this.ports.storage.remove(name);
     this.unreadable = [];
     this.publish();
+    await this.flush();
   }
 
   /** For a sign-out. The records stay, and go when the same user returns. */
@@ -126,16 +134,13 @@ export class LogQueue {
     if (this.stopped) return 'blocked';
     if (outcome === 'rejected') await this.mark(entry, true);
     if (outcome !== 'accepted') return outcome;
+    const kept = await succeeds(this.ports.keep(entry.log));
+    // With no room in the cache, only a stored record can show this log after a restart.
+    if (kept) await this.dropOlderThan(entry);
     if (entry.place === 'memory') entry.place = 'server';
-    try {
-      await this.ports.keep(entry.log);
-    } catch {
-      if (entry.place === 'disk') return 'failed';
-    }
-    await this.dropOlderThan(entry);
-    await this.drop(entry);
+    if (kept || entry.place === 'server') await this.drop(entry);
     this.publish();
-    return outcome;
+    return kept ? 'accepted' : 'failed';
   }
 
   private write({ log, rejected }: Entry): Promise<void> {
@@ -143,12 +148,7 @@ export class LogQueue {
   }
 
   private async store(entry: Entry): Promise<void> {
-    try {
-      await this.write(entry);
-      entry.place = 'disk';
-    } catch {
-      entry.place = 'memory';
-    }
+    entry.place = (await succeeds(this.write(entry))) ? 'disk' : 'memory';
     if (entry.place === 'disk') await this.dropOlderThan(entry);
     this.publish();
   }
@@ -156,7 +156,7 @@ export class LogQueue {
   private async mark(entry: Entry, rejected: boolean): Promise<void> {
     entry.rejected = rejected;
     // If the mark cannot be written, the log is only tried once more after a restart.
-    if (this.entries.has(entry)) await this.write(entry).catch(() => {});
+    if (this.entries.has(entry)) await succeeds(this.write(entry));
     this.publish();
   }
 
@@ -172,7 +172,7 @@ export class LogQueue {
   private async drop(entry: Entry): Promise<void> {
     this.entries.delete(entry);
     // A record that stays behind is only sent again, which changes nothing.
-    await this.ports.storage.remove(recordName(entry.log)).catch(() => {});
+    await succeeds(this.ports.storage.remove(recordName(entry.log)));
   }
 
   /** The best copy of each log, oldest first. */
