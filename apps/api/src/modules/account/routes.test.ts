@@ -40,13 +40,13 @@ async function memberWithHistory(slotId: string) {
   const { planContent } = await sendIntake(member);
   const painEvent = {
     id: randomUUID(),
-    exerciseId: 'chin-tuck',
+    exerciseId: 'seated_chin_tuck',
     replacementId: null,
     at: '2027-03-01T09:01:00.000Z',
   };
   const log = someLog({ planId: planContent!.planId, painEvents: [painEvent] });
   const upload = () => member.put(`/session-logs/${log.id}`, log);
-  await upload();
+  expect((await upload()).statusCode).toBeLessThan(300);
   await sendIntake(member, { location: 'both' });
   await member.post('/bookings', { slotId, displayName: 'A name' });
   return { member, upload };

@@ -14,6 +14,8 @@ export function AccountCard(): ReactElement {
   const unsent = useUnsent(({ logs }) => logs.length);
   const [sheet, setSheet] = useState<'signOut' | 'delete'>();
   const close = (): void => setSheet(undefined);
+  // Everything was sent while the warning was open.
+  if (sheet === 'signOut' && unsent === 0) close();
 
   return (
     <Card flush>
@@ -27,7 +29,7 @@ export function AccountCard(): ReactElement {
       <Divider />
       <ListRow icon={Trash} tone="danger" title="Delete account" onPress={() => setSheet('delete')} />
       <ConfirmSheet
-        visible={sheet === 'signOut' && unsent > 0}
+        visible={sheet === 'signOut'}
         title={unsent === 1 ? '1 session is not sent yet' : `${unsent} sessions are not sent yet`}
         text="What is unsent stays on this device, and is sent when you sign in here again."
         confirmLabel="Sign out anyway"
