@@ -3,9 +3,22 @@ const API = '^apps/api/src';
 const library = (...names) => `node_modules/(${names.join('|')})/`;
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 
-/** Each device library, and the one module that may import it. */
+/** Each device library, and the adapter that alone may import it. */
 const ADAPTERS = {
-  '@bugsnag/expo': 'lib/',
+  '@bugsnag/expo': 'lib/services/crash/',
+  '@react-native-async-storage/async-storage': 'lib/storage/records',
+  '@react-native-community/netinfo': 'lib/network/',
+  'expo-auth-session': 'lib/auth/',
+  'expo-camera': '(lib/services/calls/deviceAccess|components/call/CameraPreview)',
+  'expo-file-system': 'lib/clips/clipFiles',
+  'expo-haptics': 'lib/services/buzz',
+  'expo-keep-awake': 'lib/services/wakeLock',
+  'expo-notifications': 'lib/services/push/',
+  'expo-secure-store': 'lib/auth/tokenVault',
+  'expo-speech': 'lib/services/voice',
+  'expo-video': 'components/clips/ClipVideo',
+  'react-native-incall-manager': 'lib/services/calls/',
+  'react-native-webrtc': 'lib/services/calls/',
 };
 
 export default {

@@ -6,9 +6,9 @@ import { statSync } from 'node:fs';
 const changedAt = (path) => statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
 if (changedAt('node_modules/.package-lock.json') < changedAt('package-lock.json')) {
-  console.log('Installing the dependencies. The first time takes a minute or two…');
+  console.log('Installing the dependencies. The first time takes a few minutes…');
   execSync(
-    'npm install --no-save --no-global --include=dev --ignore-scripts --no-audit --no-fund --loglevel=error',
+    'npm install --no-save --no-global --include=dev --ignore-scripts --prefer-offline --no-audit --no-fund --loglevel=error',
     {
       stdio: 'inherit',
     },
