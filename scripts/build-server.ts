@@ -6,7 +6,7 @@ const output = 'apps/api/dist';
 /** One bundle starts faster, and in less memory, than its thousand source files. */
 export function buildServer(): Promise<void> {
   return buildIfStale(
-    { output, sources: ['apps/api/src', 'packages', 'scripts/build-server.ts'] },
+    { output, sources: ['apps/api/src', 'apps/api/package.json', 'packages', 'scripts/build-server.ts'] },
     async () => {
       await build({
         entryPoints: ['apps/api/src/cli.ts'],

@@ -23,8 +23,7 @@ function precompress(): void {
 }
 
 export function buildWeb(): Promise<void> {
-  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-  return buildIfStale({ output, sources, settings }, async () => {
+  return buildIfStale({ output, sources }, async () => {
     console.error('Building the app for the web. The first time takes a minute or two…');
     expoExport('--platform web --output-dir dist');
     await writeServiceWorker(output);

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const NOT_SOURCE = /^(\.(?!env)|(node_modules|dist|android|ios|test|expo-env\.d\.ts)$)|\.test\./;
+const NOT_SOURCE = /^(\.|(node_modules|dist|android|ios|test|expo-env\.d\.ts)$)|\.test\./;
 
 function filesAt(path: string): string[] {
   if (!statSync(path).isDirectory()) return [path];
@@ -15,16 +15,11 @@ function filesAt(path: string): string[] {
 interface Target {
   output: string;
   sources: string[];
-  /** Anything else that changes the output. */
-  settings?: unknown;
 }
 
 /** The stamp is written last, so a build that was cut short is made again. */
-export async function buildIfStale(
-  { output, sources, settings }: Target,
-  build: () => Promise<void>,
-): Promise<void> {
-  const hash = createHash('sha256').update(JSON.stringify([settings]));
+export async function buildIfStale({ output, sources }: Target, build: () => Promise<void>): Promise<void> {
+  const hash = createHash('sha256');
   for (const file of [...sources, 'package-lock.json'].flatMap(filesAt))
     hash.update(file).update(readFileSync(file));
   const fingerprint = hash.digest('hex');

@@ -1,13 +1,14 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { version } from '../package.json';
 import { adminCommand } from './admin/command';
 import { readConfig } from './config';
 import { OperatorError } from './operator-error';
 import { serve } from './serve';
 
-const program = new Command('back-and-neck').description(
-  'A 28-day home movement program for back and neck pain',
-);
+const program = new Command('back-and-neck')
+  .version(version)
+  .description('A 28-day home movement program for back and neck pain');
 
 program
   .command('serve', { isDefault: true })

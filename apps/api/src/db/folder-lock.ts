@@ -33,7 +33,11 @@ async function isAlive(claim: string): Promise<boolean> {
 /** Each process files its claim before it looks for others, so two can never both win. */
 export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   const claims = join(folder, 'lock');
-  await mkdir(claims, { recursive: true, mode: 0o700 });
+  await mkdir(claims, { recursive: true, mode: 0o700 }).catch(({ code }: NodeJS.ErrnoException) => {
+    throw new OperatorError(
+      `The data folder ${folder} cannot be used (${code}). Set DATA_DIR to another folder.`,
+    );
+  });
   const held = await holdPort(0);
   const own = `${process.pid}-${(held.address() as AddressInfo).port}`;
   await writeFile(join(claims, own), '');

@@ -21,6 +21,8 @@ export function loggerOptions(config: Config, stream?: LogStream): FastifyServer
   return {
     level: config.LOG_LEVEL ?? (config.production ? 'info' : 'warn'),
     stream,
+    // The WebSocket plugin logs the address of an upgrade that it turns down.
+    redact: { paths: ['path'], remove: true },
     serializers: { err: describeError, req: ({ method }) => ({ method }) },
   };
 }
