@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { signInByApi } from './support/accounts';
 import { expectAccessible } from './support/axe';
 import { openPaywall, setBillingFault, startFreeTrial } from './support/billing';
+import { startButton } from './support/days';
 import { openTab, press } from './support/intake';
 import type { TestServer } from './support/server';
 import { expect, test } from './support/test';
@@ -81,7 +82,7 @@ test('each failure has its own message, and a lost reply starts no second purcha
   await expect
     .poll(async () => (await member.program()).entitlement)
     .toMatchObject({ status: 'active', cohortEarly: true });
-  await expect(button(page, 'Start')).toBeEnabled();
+  await expect(startButton(page)).toBeEnabled();
 });
 
 test('a purchase that never reached the server can be restored', async ({ page, server }) => {
@@ -90,7 +91,7 @@ test('a purchase that never reached the server can be restored', async ({ page, 
   await press(page, 'Start free trial');
   await expect(page.getByRole('alert')).toBeVisible();
   await press(page, 'Restore purchases');
-  await expect(button(page, 'Start')).toBeEnabled();
+  await expect(startButton(page)).toBeEnabled();
 });
 
 test('grace keeps access, a lapse locks it, and the return has the standard price and no trial', async ({
@@ -103,7 +104,7 @@ test('grace keeps access, a lapse locks it, and the return has the standard pric
   await setBillingFault(page, 'refuse');
   await clock.advance(8 * DAY_MS);
   await expect.poll(async () => (await member.program()).entitlement.status).toBe('grace');
-  await expect(button(page, 'Start')).toBeEnabled();
+  await expect(startButton(page)).toBeEnabled();
   await openTab(page, 'Profile');
   await expect(page.getByText(/last payment failed.*15 March 2027/)).toBeVisible();
   await expectAccessible(page);
@@ -116,7 +117,7 @@ test('grace keeps access, a lapse locks it, and the return has the standard pric
   await expect(page.getByRole('radio', { name: 'Monthly · $9.99 a month' })).toBeChecked();
   await expectAccessible(page);
   await press(page, 'Subscribe');
-  await expect(button(page, 'Start')).toBeEnabled();
+  await expect(startButton(page)).toBeEnabled();
 });
 
 test('the terms and privacy pages open, prices that fail to load can be retried, and Close leads to the preview', async ({
@@ -141,5 +142,5 @@ test('the terms and privacy pages open, prices that fail to load can be retried,
 
   await press(page, 'Close');
   await expect(button(page, 'Unlock your plan')).toBeVisible();
-  await expect(button(page, 'Start')).toHaveCount(0);
+  await expect(startButton(page)).toHaveCount(0);
 });

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { someLog } from '../packages/domain/test/builders';
 import { memberWithPlan, openAppAs } from './support/accounts';
 import { expectAccessible } from './support/axe';
 import { openPaywall, startFreeTrial } from './support/billing';
+import { finishDays } from './support/days';
 import { openTab, press } from './support/intake';
 import { signInFromWelcome } from './support/sign-in';
 import { expect, test } from './support/test';
@@ -32,8 +32,7 @@ test('reminder settings are saved by keyboard, a failed save says so, and the br
 
 test('reminders are offered once, after the first session', async ({ page, server }) => {
   const member = await memberWithPlan(server);
-  const log = someLog({ planId: (await member.program()).plans[0]!.id });
-  await member.call('PUT', `/session-logs/${log.id}`, log);
+  await finishDays(member, [1]);
   await openAppAs(page, member);
   await expect(page.getByText('Would a daily reminder help?')).toBeVisible();
   await expectAccessible(page);

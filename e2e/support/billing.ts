@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { memberWithPlan, openAppAs } from './accounts';
+import { startButton } from './days';
 import type { TestServer } from './server';
 import { expect } from './test';
 
@@ -21,5 +22,5 @@ export async function openPaywall(page: Page, server: TestServer) {
 /** From the Paywall. The purchase is then on this phone, which renews it. */
 export async function startFreeTrial(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Start free trial' }).click();
-  await expect(page.getByRole('button', { name: 'Start', exact: true })).toBeEnabled();
+  await expect(startButton(page)).toBeEnabled();
 }

@@ -112,6 +112,34 @@ describe('recording a purchase', () => {
   });
 });
 
+describe('each status', () => {
+  it('opens or locks clips and booking on the server', async () => {
+    const { exercises, days } = (await sendIntake(member)).planContent!;
+    const laterClip = Object.values(exercises).find(
+      ({ id }) => days[27]!.exerciseIds.includes(id) && !days[0]!.exerciseIds.includes(id),
+    )!.videoKey;
+    const physio = await server.physio();
+    const steps: [string, Partial<PurchaseReport> | null, boolean][] = [
+      ['03-01', null, false],
+      ['03-02', { status: 'trial' }, true],
+      ['03-10', { status: 'active', paidPeriods: 1 }, true],
+      ['04-10', { status: 'grace', paidPeriods: 1 }, true],
+      ['04-20', { status: 'expired', paidPeriods: 1 }, false],
+    ];
+    for (const [day, report, isOpen] of steps) {
+      server.setTime(`2027-${day}T09:00:00Z`);
+      if (report) await recorded(report);
+      await physio.post('/availability', { startsAt: `2027-${day}T16:00:00.000Z` });
+      const slotId = (await physio.get('/agenda')).json().slots[0].id;
+      const replies = [await member.get(`/media/${laterClip}`), await member.post('/bookings', { slotId })];
+      expect((await programOf(member)).entitlement.status).toBe(report?.status ?? 'none');
+      expect(replies.map((reply) => reply.json().code)).toEqual(
+        isOpen ? [undefined, undefined] : ['locked', 'access_locked'],
+      );
+    }
+  });
+});
+
 describe('the early cohort', () => {
   it('gives the last seat to one of two buyers, takes none for annual, and never reopens one', async () => {
     const early = await members(49);

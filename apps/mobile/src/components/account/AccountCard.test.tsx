@@ -1,8 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AxiosError } from 'axios';
 import { renderOnPhone } from '@test/render';
-import { http } from '@/lib/api/client';
+import { answerCalls } from '@test/server';
 import { completeSignIn, useAccountStore } from '@/lib/auth/account';
 import { userKey, writeRecord } from '@/lib/storage/records';
 import { useUnsent } from '@/lib/stores/unsent';
@@ -19,10 +18,7 @@ async function expectWelcomeWith(keys: string[]) {
 }
 
 beforeEach(async () => {
-  http.defaults.adapter = async (config) => {
-    const response = { config, status: 401, statusText: '', headers: {}, data: {} };
-    throw new AxiosError('Signed out', undefined, config, undefined, response);
-  };
+  answerCalls({ 'DELETE /account': () => ({ status: 401 }) });
   await AsyncStorage.clear();
   await Promise.all([OWN_KEY, OTHERS_KEY].map((key) => writeRecord(key, true)));
   await completeSignIn({ token: 'token', userId: 'a', role: 'member' });

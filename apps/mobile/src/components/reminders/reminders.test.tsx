@@ -1,4 +1,3 @@
-import type { Program } from '@back-and-neck/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
@@ -6,7 +5,7 @@ import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { fakeNotificationCentre } from '@test/notifications';
 import { renderOnPhone } from '@test/render';
-import { http } from '@/lib/api/client';
+import { answerCalls, MEMBER, programWith } from '@test/server';
 import { completeSignIn, endSignIn } from '@/lib/auth/account';
 import { queryClient } from '@/lib/query/client';
 import { useProgram } from '@/lib/query/useProgram';
@@ -18,9 +17,7 @@ import { ReminderOffer } from './ReminderOffer';
 
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 
-const USER_ID = '00000000-0000-4000-8000-0000000000aa';
 let centre: ReturnType<typeof fakeNotificationCentre>;
-let program: Program;
 
 function Reminders() {
   useReminderSchedule();
@@ -37,36 +34,12 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-03-26T07:00:00'), advanceTimers: true });
   await AsyncStorage.clear();
   centre = fakeNotificationCentre();
-  program = {
-    account: {
-      id: USER_ID,
-      role: 'member',
-      displayName: null,
-      reminderEnabled: false,
-      reminderSlot: 'morning',
-      timezone: 'UTC',
-    },
-    entitlement: {
-      status: 'active',
-      product: 'annual',
-      expiresAt: '2028-01-01T00:00:00.000Z',
-      cohortEarly: false,
-    },
-    latestIntake: null,
-    plans: [{ id: PLAN_ID, startDate: '2027-03-01', replacedOn: null, answers: someAnswers() }],
-    logs: [],
-  };
-  http.defaults.adapter = async (config) => {
-    if (config.method === 'patch') Object.assign(program.account, JSON.parse(config.data));
-    return {
-      config,
-      status: 200,
-      statusText: 'OK',
-      headers: {},
-      data: config.method === 'patch' ? program.account : program,
-    };
-  };
-  await completeSignIn({ token: 'token', userId: USER_ID, role: 'member' });
+  const program = programWith();
+  answerCalls({
+    'GET /program': () => ({ data: program }),
+    'PATCH /account': (settings) => ({ data: Object.assign(program.account, settings) }),
+  });
+  await completeSignIn(MEMBER);
 });
 afterEach(async () => {
   await act(() => endSignIn('welcome'));
