@@ -1,4 +1,5 @@
 import '../global.css';
+import '@/lib/parsing';
 import { startCrashReports } from '@/lib/services/crash/crashReports';
 
 export { AppShell as default } from '@/components/shell/AppShell';

@@ -7,6 +7,7 @@ import { Point } from '@/components/shared/Point';
 import { Notice, Screen } from '@/components/ui';
 import { useAccountStore } from '@/lib/auth/account';
 import { BrandHeader } from './BrandHeader';
+import { PathPicture } from './PathPicture';
 import { SignInButtons } from './SignInButtons';
 
 export function SignInScreen(): ReactElement {
@@ -27,6 +28,7 @@ export function SignInScreen(): ReactElement {
       <Point icon={KeyRound} title="No password, no e-mail" text="Use the account that you already have." />
       <Point icon={ShieldCheck} title="Private" text="Only a physiotherapist you book sees your answers." />
       <Point icon={Smartphone} title="On any phone" text="Sign in again and carry on where you were." />
+      <PathPicture />
     </Screen>
   );
 }

@@ -3,9 +3,8 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { ClipStage } from '@/components/clips/ClipStage';
-import { AppText, IconButton } from '@/components/ui';
+import { AppText, IconButton, useReducedMotion } from '@/components/ui';
 
 export function ExerciseClip({
   exercise,

@@ -2,7 +2,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastHost } from '@/components/ui';
 import { restoreSignIn, useAccountStore, useUserId } from '@/lib/auth/account';
 import { queryClient } from '@/lib/query/client';
@@ -16,17 +15,15 @@ export function AppShell(): ReactElement {
   useEffect(() => void restoreSignIn(), []);
 
   return (
-    <GestureHandlerRootView>
-      <QueryClientProvider client={queryClient}>
-        <StatusBar style="dark" />
-        <View className="flex-1 bg-line">
-          <View className="w-full max-w-column flex-1 self-center overflow-hidden bg-page">
-            <ConnectionFrame>{phase !== 'starting' && <GuardedStack />}</ConnectionFrame>
-            {phase === 'signedIn' && <BackgroundTasks key={userId} />}
-            <ToastHost />
-          </View>
+    <QueryClientProvider client={queryClient}>
+      <StatusBar style="dark" />
+      <View className="flex-1 bg-line">
+        <View className="w-full max-w-column flex-1 self-center overflow-hidden bg-page">
+          <ConnectionFrame>{phase !== 'starting' && <GuardedStack />}</ConnectionFrame>
+          {phase === 'signedIn' && <BackgroundTasks key={userId} />}
+          <ToastHost />
         </View>
-      </QueryClientProvider>
-    </GestureHandlerRootView>
+      </View>
+    </QueryClientProvider>
   );
 }

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '@/components/ui';
 import { useAccountStore } from '@/lib/auth/account';
 import { useProgram } from '@/lib/query/useProgram';
 

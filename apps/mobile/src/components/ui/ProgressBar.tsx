@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
-import { useReducedMotion } from 'react-native-reanimated';
 import { PALETTE } from '@/constants/tokens';
+import { useReducedMotion } from './reducedMotion';
 
 interface ProgressBarProps {
   label: string;

@@ -1,11 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CORNERS, PALETTE, SIZES } from '@/constants/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useReducedMotion } from './reducedMotion';
 import { ScrollArea } from './ScrollArea';
+import { SheetMotion } from './SheetMotion';
 
 interface SheetProps {
   title: string;
@@ -19,6 +21,17 @@ interface SheetProps {
   children: ReactNode;
 }
 
+const SHEET_BOX = {
+  width: '100%',
+  maxWidth: SIZES.column,
+  flexShrink: 1,
+  alignSelf: 'center',
+  marginTop: 'auto',
+  borderTopLeftRadius: CORNERS.xl,
+  borderTopRightRadius: CORNERS.xl,
+  backgroundColor: PALETTE.white,
+} as const;
+
 /** A bottom sheet. The backdrop, Escape and Android's back button close it. */
 export function Sheet({
   title,
@@ -31,6 +44,14 @@ export function Sheet({
   const { top, bottom } = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
   if (!visible) return null;
+  const header = (
+    <View className="flex-row items-center gap-2 pl-gutter pr-1 pt-2">
+      <AppText variant="title" heading={2} className="flex-1">
+        {title}
+      </AppText>
+      <IconButton label="Close" icon={X} color="muted" onPress={onClose} />
+    </View>
+  );
   return (
     <Modal
       aria-label={title}
@@ -40,29 +61,27 @@ export function Sheet({
       animationType={reducedMotion ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, { paddingTop: top + 24 }]}>
+      <KeyboardAvoidingView
+        onAccessibilityEscape={onClose}
+        behavior="padding"
+        style={[StyleSheet.absoluteFill, { paddingTop: top + 56 }]}
+      >
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
           className="absolute inset-0 bg-ink/50"
         />
-        <View
-          onAccessibilityEscape={onClose}
-          style={{ paddingBottom: bottom }}
-          className={`mt-auto w-full max-w-column shrink self-center rounded-t-xl bg-white ${tall ? 'grow' : ''}`}
+        <SheetMotion
+          style={{ ...SHEET_BOX, paddingBottom: bottom, flexGrow: tall ? 1 : 0 }}
+          header={header}
+          onClose={onClose}
         >
-          <View className="flex-row items-center gap-2 pl-gutter pr-1 pt-2">
-            <AppText variant="title" heading={2} className="flex-1">
-              {title}
-            </AppText>
-            <IconButton label="Close" icon={X} color="muted" onPress={onClose} />
-          </View>
           <ScrollArea>
             <View className="gap-3 px-gutter pb-gutter pt-1">{children}</View>
           </ScrollArea>
           {footer && <View className="gap-2 px-gutter pb-gutter pt-2">{footer}</View>}
-        </View>
+        </SheetMotion>
       </KeyboardAvoidingView>
     </Modal>
   );

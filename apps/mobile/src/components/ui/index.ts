@@ -24,4 +24,5 @@ export * from './Tag';
 export * from './TextField';
 export * from './Toggle';
 export * from './toast';
+export * from './reducedMotion';
 export * from './tones';
