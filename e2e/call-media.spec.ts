@@ -21,6 +21,10 @@ async function joinCall(page: Page, account: Account, devices?: string[]) {
 async function expectIncoming(page: Page, expected: { sees: boolean; hears: boolean }) {
   await expect(words(page, 'Connected')).toBeVisible(PATIENTLY);
   await expect.poll(() => sampleIncoming(page), PATIENTLY).toEqual(expected);
+  const picture = page.getByLabel(/^Video of/);
+  await expect(picture).toBeVisible({ visible: expected.sees });
+  if (expected.sees) await expect(picture).not.toHaveJSProperty('videoWidth', 0);
+  await expect(page.locator('audio')).toHaveJSProperty('paused', false);
 }
 
 onlyOnLoopback('two browsers hold a real call, in a network namespace', import.meta.url, () => {

@@ -54,13 +54,19 @@ export function sampleIncoming(page: Page) {
       });
       return sum;
     };
+    // A player of its own, since the app hides its one when told that the camera is off.
+    const video = Object.assign(document.createElement('video'), { muted: true, autoplay: true });
+    video.srcObject = new MediaStream(peer.getReceivers().map(({ track }) => track));
+    video.style.cssText = 'position: fixed; top: 0; width: 8px';
+    document.body.append(video);
+
     const before = await totals();
     await new Promise((resolve) => setTimeout(resolve, 2000));
     const after = await totals();
 
-    const video = document.querySelector<HTMLVideoElement>('video[aria-label^="Video of"]');
     const canvas = new OffscreenCanvas(1, 1).getContext('2d')!;
-    if (video) canvas.drawImage(video, 0, 0, 1, 1);
+    canvas.drawImage(video, 0, 0, 1, 1);
+    video.remove();
     // The fake camera films a green field, and a camera that is off sends black.
     const green = canvas.getImageData(0, 0, 1, 1).data[1]!;
     return { sees: after.frames > before.frames && green > 50, hears: after.energy - before.energy > 1e-4 };

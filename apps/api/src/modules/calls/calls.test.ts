@@ -5,6 +5,8 @@ import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest
 import { WebSocket } from 'ws';
 import { bookedConsultation, onTheDay, outcomeOf } from '../../../test/consult';
 import { startTestServer, type Client, type TestServer } from '../../../test/harness';
+import { readConfig } from '../../config';
+import { checkTurnSettings } from './turn';
 
 const TURN = {
   TURN_URLS: 'turn:turn.invalid:3478, turns:turn.invalid:5349',
@@ -72,6 +74,12 @@ describe('entering a room', () => {
         credential: createHmac('sha1', TURN.TURN_SECRET).update(username).digest('base64'),
       },
     ]);
+  });
+
+  it('has its TURN settings checked when the server starts', () => {
+    const check = (settings: Record<string, string>) => () => checkTurnSettings(readConfig(settings));
+    expect(check({ TURN_URLS: TURN.TURN_URLS })).toThrow('Set both or neither');
+    expect(check({ ...TURN, TURN_URLS: 'https://turn.invalid' })).toThrow('TURN_URLS: Expected');
   });
 
   it('needs a ticket under a minute old, for a booking that still stands', async () => {

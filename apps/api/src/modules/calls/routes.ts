@@ -12,9 +12,10 @@ import { conflict } from '../bookings/refuse';
 import { openRelay } from './relay';
 import { serveSeat } from './seat';
 import { signTicket } from './tickets';
-import { turnServers } from './turn';
+import { checkTurnSettings, turnServers } from './turn';
 
 export const callRoutes: Routes = async (app) => {
+  checkTurnSettings(app.config);
   const relay = await openRelay(app);
 
   app.post(

@@ -32,7 +32,7 @@ export function CallFrame({ name, status, notices, controls, children }: CallFra
             </AppText>
           </View>
           {notices}
-          <GradientPanel className="min-h-48 grow justify-center rounded-xl">{children}</GradientPanel>
+          <GradientPanel className="min-h-48 grow rounded-xl">{children}</GradientPanel>
         </View>
       </ScrollArea>
       <View className="flex-row flex-wrap justify-center gap-1 p-gutter">{controls}</View>

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { otherName } from '@/components/shared/bookings/words';
-import { Skeleton } from '@/components/ui';
+import { Button, Skeleton } from '@/components/ui';
 import { messageOf } from '@/lib/api/problem';
 import { useOnline } from '@/lib/network/connection';
 import { useDeviceAccess, useRoomEntry } from '@/lib/query/useCallSetup';
@@ -15,7 +15,7 @@ import { LiveCall } from './LiveCall';
 
 const HOW_TO_ALLOW = Platform.select({
   web: 'Allow the microphone for this site, with the icon beside the address bar.',
-  default: 'Open Settings, choose Back & Neck and allow the microphone.',
+  default: 'Allow the microphone for Back & Neck in Settings.',
 });
 
 const LOADING = (
@@ -47,7 +47,11 @@ function DeviceCheck(meeting: Meeting): ReactElement {
       title="The call needs your microphone"
       text={`${HOW_TO_ALLOW} Then come back and try again.`}
       action={{ label: 'Try again', onPress: refetch }}
-    />
+    >
+      {Platform.OS !== 'web' && (
+        <Button label="Open Settings" variant="quiet" onPress={() => Linking.openSettings()} />
+      )}
+    </CallStop>
   );
 }
 

@@ -15,12 +15,16 @@ export function CallPage({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** Why there is no call, and the way back. */
-export function CallStop(props: ComponentProps<typeof EmptyState>): ReactElement {
+export function CallStop({
+  children,
+  ...reason
+}: ComponentProps<typeof EmptyState> & { children?: ReactNode }): ReactElement {
   return (
     <CallPage>
       <View role="alert">
-        <EmptyState {...props} />
+        <EmptyState {...reason} />
       </View>
+      {children}
     </CallPage>
   );
 }

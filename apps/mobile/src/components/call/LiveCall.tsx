@@ -72,7 +72,9 @@ export function LiveCall({ call, roomId, name }: LiveCallProps): ReactElement {
         {connected && other.muted && <Tag icon={MicOff} tone="plain" label="They are muted" />}
       </View>
       {cameraOn && (
-        <View className="absolute bottom-3 right-3 h-32 w-24 overflow-hidden rounded-md border border-white/40 bg-ink">
+        <View
+          className={`h-32 w-24 overflow-hidden rounded-md border border-white/40 bg-ink ${showsOther ? 'absolute bottom-3 right-3' : 'mb-3 mr-3 self-end'}`}
+        >
           {ownStream && <StreamView own stream={ownStream} label="Your video" />}
           {!call.carriesMedia && <CameraPreview />}
         </View>

@@ -6,7 +6,7 @@ import { AppText, Glyph } from '@/components/ui';
 /** What the stage shows in place of a picture. */
 export function StageMessage({ icon, text }: { icon: LucideIcon; text: string }): ReactElement {
   return (
-    <View className="items-center gap-3 p-6">
+    <View className="grow items-center justify-center gap-3 p-4">
       <View className="h-20 w-20 items-center justify-center rounded-full bg-white/15">
         <Glyph icon={icon} color="white" size={36} />
       </View>

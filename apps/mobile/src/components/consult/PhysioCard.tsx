@@ -3,6 +3,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DayPicker } from '@/components/shared/bookings/DayPicker';
+import { TimeGrid } from '@/components/shared/bookings/TimeGrid';
 import { clockTime, dateAndTime } from '@/components/shared/bookings/words';
 import { AppText, Button, Card, IconTile } from '@/components/ui';
 
@@ -33,7 +34,7 @@ export function PhysioCard({ name, slots, disabled, onPick }: PhysioCardProps): 
         </View>
       </View>
       {date && <DayPicker dates={dates} value={date} onChange={setChosen} />}
-      <View className="flex-row flex-wrap gap-2">
+      <TimeGrid>
         {slots
           .filter((slot) => dateOf(slot) === date)
           .map((slot) => (
@@ -44,10 +45,9 @@ export function PhysioCard({ name, slots, disabled, onPick }: PhysioCardProps): 
               variant="secondary"
               disabled={disabled}
               onPress={() => onPick(slot)}
-              className="min-w-[30%]"
             />
           ))}
-      </View>
+      </TimeGrid>
     </Card>
   );
 }

@@ -6,8 +6,8 @@ import {
   type PhysioAgenda,
 } from '@back-and-neck/domain';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { DayPicker } from '@/components/shared/bookings/DayPicker';
+import { TimeGrid } from '@/components/shared/bookings/TimeGrid';
 import { AppText, Button, Card } from '@/components/ui';
 import { SlotSwitch } from './SlotSwitch';
 import { timesOfDay } from './timesOfDay';
@@ -27,11 +27,11 @@ export function Availability({ slots, now }: { slots: PhysioAgenda['slots']; now
           ? 'These hours have passed. Choose another day.'
           : `Tap a time to offer a ${SLOT_MINUTES}-minute slot, and again to remove it. Shown in your local time.`}
       </AppText>
-      <View className="flex-row flex-wrap gap-2">
+      <TimeGrid>
         {times.map((time) => (
           <SlotSwitch key={time.startsAt} {...time} />
         ))}
-      </View>
+      </TimeGrid>
       <Button
         label={allHours ? 'Show daytime only' : 'Show all hours'}
         variant="quiet"

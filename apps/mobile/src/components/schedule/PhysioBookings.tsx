@@ -1,4 +1,10 @@
-import { canMarkNoShow, canReadMember, isBookingLive, type ConsultBooking } from '@back-and-neck/domain';
+import {
+  canMarkNoShow,
+  canReadMember,
+  isBookingLive,
+  NO_SHOW_MINUTES,
+  type ConsultBooking,
+} from '@back-and-neck/domain';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactElement } from 'react';
 import { BookingActions } from '@/components/shared/bookings/BookingActions';
@@ -24,13 +30,19 @@ function PhysioBooking({ booking, now }: { booking: ConsultBooking; now: Date })
       {isBookingLive(booking, now) && <BookingActions booking={booking} viewer="physio" now={now} />}
       <MemberDetails bookingId={booking.id} />
       {!booking.memberJoined && (
-        <Button
-          label="Mark no-show"
-          variant="secondary"
-          disabled={!canMarkNoShow(booking, now)}
-          busy={noShow.isPending}
-          onPress={mark}
-        />
+        <>
+          {' '}
+          <Button
+            label="Mark no-show"
+            variant="secondary"
+            disabled={!canMarkNoShow(booking, now)}
+            busy={noShow.isPending}
+            onPress={mark}
+          />
+          <AppText variant="small" color="muted">
+            For a member who hasn’t joined {NO_SHOW_MINUTES} minutes after the start.
+          </AppText>
+        </>
       )}
     </Card>
   );

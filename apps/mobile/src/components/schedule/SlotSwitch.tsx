@@ -23,7 +23,7 @@ export function SlotSwitch({ startsAt, slot }: TimeOfDay): ReactElement {
       label={[clockTime(startsAt), word].filter(Boolean).join(', ')}
       checked={slot !== undefined}
       onPress={press}
-      className={`min-h-14 min-w-[30%] items-center justify-center rounded-button border px-2 py-1 ${box} ${toggle.isPending ? 'opacity-60' : ''}`}
+      className={`min-h-14 items-center justify-center rounded-button border px-2 py-1 ${box} ${toggle.isPending ? 'opacity-60' : ''}`}
     >
       <AppText variant="label" color={color}>
         {clockTime(startsAt)}

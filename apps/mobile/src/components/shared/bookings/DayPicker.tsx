@@ -28,10 +28,16 @@ export function DayPicker({ dates, value, onChange }: DayPickerProps): ReactElem
         <AppText variant="row" aria-live="polite" className="flex-1">
           {longDate(noonOn(value))}
         </AppText>
-        {arrows.map(
-          ({ to, ...arrow }) =>
-            to && <IconButton key={arrow.label} {...arrow} onPress={() => onChange(to)} />,
-        )}
+        {dates.length > DAYS_A_PAGE &&
+          arrows.map(({ to, ...arrow }) => (
+            // An arrow with nowhere to go stays, so that the keyboard's focus does too.
+            <IconButton
+              key={arrow.label}
+              {...arrow}
+              color={to ? 'navy' : 'line'}
+              onPress={() => to && onChange(to)}
+            />
+          ))}
       </View>
       <View role="radiogroup" aria-label="Day" className="flex-row flex-wrap gap-1.5">
         {dates.slice(first, first + DAYS_A_PAGE).map((date) => (

@@ -1,0 +1,57 @@
+import type { Consultations } from '@back-and-neck/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
+import { onTheDay, ROOM_ID, someBooking } from '@test/consult';
+import { renderOnPhone } from '@test/render';
+import { answerCalls } from '@test/server';
+import { useConnection } from '@/lib/network/connection';
+import { ConsultScreen } from './ConsultScreen';
+
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
+const slot = { id: ROOM_ID, startsAt: onTheDay('17:00').toISOString() };
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+let list: Consultations;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: onTheDay('16:54') });
+  useConnection.setState({ online: true });
+  list = { bookings: [], physios: [{ id: ROOM_ID, name: 'Physio', slots: [slot] }] };
+});
+
+it('turns Join on by itself five minutes before', async () => {
+  list.bookings = [someBooking()];
+  answerCalls({ 'GET /consultations': () => ({ data: list }) });
+  renderOnPhone(<ConsultScreen />);
+  expect(await screen.findByRole('button', { name: 'Join' })).toBeDisabled();
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(screen.getByRole('button', { name: 'Join' })).toBeEnabled();
+});
+
+it('keeps the typed name through a lost reply, then says that the slot is taken and refreshes', async () => {
+  const show = jest.spyOn(Toast, 'show');
+  const book = jest
+    .fn()
+    .mockReturnValueOnce('no reply')
+    .mockReturnValue({ status: 409, data: { code: 'slot_taken', message: 'Slot just taken' } });
+  answerCalls({ 'GET /consultations': () => ({ data: list }), 'POST /bookings': book });
+  renderOnPhone(<ConsultScreen />);
+  await press('Book Tuesday 16 March, 17:00');
+  expect(screen.getByText(/can’t be cancelled/)).toBeTruthy();
+  fireEvent.changeText(screen.getByLabelText('Your name (optional)'), ' Member ');
+  await press('Confirm booking');
+  await screen.findByText(/Needs a connection/);
+
+  list = { bookings: [], physios: [] };
+  await press('Confirm booking');
+  await screen.findByText('No open times');
+  expect(book).toHaveBeenLastCalledWith({ slotId: slot.id, displayName: 'Member' });
+  expect(show).toHaveBeenCalledWith(expect.objectContaining({ text1: 'Slot just taken' }));
+});
+
+it('says that it needs a connection when offline', async () => {
+  useConnection.setState({ online: false });
+  answerCalls({});
+  renderOnPhone(<ConsultScreen />);
+  expect(await screen.findByText('Needs a connection')).toBeTruthy();
+});

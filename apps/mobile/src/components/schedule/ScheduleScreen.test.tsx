@@ -1,0 +1,39 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { onTheDay, ROOM_ID, someBooking } from '@test/consult';
+import { renderOnPhone } from '@test/render';
+import { answerCalls, programWith } from '@test/server';
+import { someAnswers } from '../../../../../packages/domain/test/builders';
+import { ScheduleScreen } from './ScheduleScreen';
+
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
+beforeEach(() => jest.useFakeTimers({ now: onTheDay('09:10') }));
+
+it('warns of a red flag in a member’s intake', async () => {
+  const booking = someBooking();
+  const intake = programWith({}, someAnswers({ redFlags: [false, true, false, false] })).latestIntake;
+  answerCalls({
+    'GET /agenda': () => ({ data: { bookings: [booking], slots: [] } }),
+    [`GET /bookings/${booking.id}/summary`]: () => ({ data: { intake, progress: null } }),
+  });
+  renderOnPhone(<ScheduleScreen />);
+  expect(await screen.findByText('Numbness or weakness in a limb.')).toBeTruthy();
+  expect(screen.queryByText(/Red flags/)).toBeNull();
+});
+
+it('offers the half hours that are ahead and free, and adds one on a later day', async () => {
+  const add = jest.fn(() => ({}));
+  const slots = [{ id: ROOM_ID, startsAt: onTheDay('10:15').toISOString(), booked: false }];
+  answerCalls({ 'GET /agenda': () => ({ data: { bookings: [], slots } }), 'POST /availability': add });
+  renderOnPhone(<ScheduleScreen />);
+  fireEvent.press(await screen.findByRole('button', { name: 'Add slots' }));
+  const times = screen.getAllByRole('checkbox').map((time) => time.props.accessibilityLabel);
+  expect(times.slice(0, 3)).toEqual(['09:30', '10:15, Open', '11:00']);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Later days' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Show all hours' }));
+  fireEvent.press(screen.getByRole('checkbox', { name: '23:30' }));
+  await waitFor(() =>
+    expect(add).toHaveBeenCalledWith({ startsAt: new Date('2027-03-21T23:30').toISOString() }),
+  );
+});
