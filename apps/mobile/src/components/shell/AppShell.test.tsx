@@ -13,6 +13,8 @@ import { PLAN_ID, someAnswers, someLog } from '../../../../../packages/domain/te
 jest.mock('expo-video', () => jest.requireActual('@test/video'));
 jest.mock('@bugsnag/expo', () => ({}));
 jest.mock('@/lib/auth/signIn');
+// The router's test helper swaps in Reanimated's own mock, which lacks this hook.
+jest.mock('@/components/ui/reducedMotion', () => ({ useReducedMotion: () => false }));
 
 const NEWCOMER = programWith({ latestIntake: null, plans: [] });
 const reportConnection = jest.mocked(NetInfo.addEventListener).mock.calls[0]![0] as (state: object) => void;
