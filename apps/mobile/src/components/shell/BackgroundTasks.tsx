@@ -7,6 +7,9 @@ import { keepShellOffline } from '@/lib/storage/offlineShell';
 import { useReminderSchedule } from '@/lib/reminders/useReminderSchedule';
 import { useStatusReports } from '@/lib/subscription/useStatusReports';
 import { useLogDelivery } from '@/lib/sync/sessionLogs';
+// These read the phone at sign-in, which comes before any screen that uses them is loaded.
+import '@/lib/stores/savedPlace';
+import '@/lib/stores/voiceMute';
 
 /** Mounted while someone is signed in, and afresh for each user. One hook for each job. */
 export function BackgroundTasks(): null {

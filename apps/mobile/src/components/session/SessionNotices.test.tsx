@@ -1,0 +1,60 @@
+import type { SessionLog } from '@back-and-neck/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderOnPhone } from '@test/render';
+import { answerCalls, MEMBER, planContentFor, programWith } from '@test/server';
+import { completeSignIn, endSignIn } from '@/lib/auth/account';
+import { userKey, writeRecord } from '@/lib/storage/records';
+import { usePlayer } from '@/lib/stores/player';
+import { PLAN_ID, someLog } from '../../../../../packages/domain/test/builders';
+import { SessionNotices } from './SessionNotices';
+
+jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
+jest.mock('@/lib/hooks/clock', () => {
+  const clock = { now: new Date('2027-03-01T09:30:00Z'), today: '2027-03-01' };
+  return { useClock: () => clock };
+});
+
+async function showWith(logs: SessionLog[]) {
+  answerCalls({
+    'GET /program': () => ({ data: programWith({ logs }) }),
+    [`GET /plans/${PLAN_ID}`]: () => ({ data: planContentFor() }),
+  });
+  await completeSignIn(MEMBER);
+  renderOnPhone(<SessionNotices />);
+}
+
+async function press(name: string) {
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+beforeEach(() => AsyncStorage.clear());
+afterEach(() => act(() => endSignIn('signIn')));
+
+it('advises a doctor after two high ratings', async () => {
+  await showWith([someLog({ painAfter: 8 }), someLog({ painAfter: 8 })]);
+  expect(await screen.findByText('Please see a doctor')).toBeOnTheScreen();
+});
+
+it('resumes with the newer log when a kill came between saving the log and the place', async () => {
+  const log = someLog({ finishedAt: null, revision: 2 });
+  const newer = { ...log, revision: 3, swappedExerciseIds: ['hard'] };
+  const place = { log, exerciseIds: ['hard', 'rest'], index: 1, stage: 'exercise' };
+  await writeRecord(userKey(MEMBER.userId, 'session-place'), place);
+  await showWith([newer]);
+  expect(await screen.findByText('Exercise 2 of 2 · rest')).toBeOnTheScreen();
+  await press('Resume');
+  expect(usePlayer.getState().session).toMatchObject({ index: 1, log: newer });
+});
+
+it('shows a record that was set aside, and discards it only after asking', async () => {
+  const key = userKey(MEMBER.userId, 'logs/damaged');
+  await AsyncStorage.setItem(key, '{');
+  await showWith([]);
+  expect(await screen.findByText('1 session could not be sent')).toBeOnTheScreen();
+  await press('Discard');
+  expect(await AsyncStorage.getItem(key)).toBe('{');
+  await press('Discard for good');
+  expect(screen.queryByText('1 session could not be sent')).not.toBeOnTheScreen();
+  expect(await AsyncStorage.getItem(key)).toBeNull();
+});

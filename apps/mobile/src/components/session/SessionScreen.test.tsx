@@ -1,0 +1,139 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
+import { renderOnPhone } from '@test/render';
+import { answerCalls, MEMBER, planContentFor, programWith } from '@test/server';
+import { haptics, keepAwake, speech } from '@test/sessionDevices';
+import { videoPlayers } from '@test/video';
+import * as stage from '@/components/clips/ClipStage';
+import { completeSignIn, endSignIn, expireSignIn, useAccountStore } from '@/lib/auth/account';
+import { openDay } from '@/lib/stores/player';
+import { useSavedPlace } from '@/lib/stores/savedPlace';
+import { useUnsent } from '@/lib/stores/unsent';
+import { useVoiceMute } from '@/lib/stores/voiceMute';
+import { SessionScreen } from './SessionScreen';
+
+jest.mock('expo-router', () => ({ router: { dismissTo: jest.fn() }, Redirect: () => null }));
+jest.mock('expo-video', () => jest.requireActual('@test/video'));
+jest.mock('expo-haptics', () => jest.requireActual('@test/sessionDevices').haptics);
+jest.mock('expo-keep-awake', () => jest.requireActual('@test/sessionDevices').keepAwake);
+jest.mock('expo-speech', () => jest.requireActual('@test/sessionDevices').speech);
+jest.mock('@/lib/clips/clipCache', () => ({
+  ...jest.requireActual('@/lib/clips/clipCache'),
+  clipAddress: async (key: string) => key,
+}));
+
+const content = planContentFor();
+const { hard, medium } = content.exercises;
+const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+const spoken = () => speech.speak.mock.calls.map(([words]) => words);
+const timer = () => screen.getByText(/^\d:\d\d$/).props.children;
+const isPlaying = (key: string) => videoPlayers.get(key)!.playing;
+
+async function press(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await wait();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date('2027-03-01T09:00:00') });
+  jest.clearAllMocks();
+  await AsyncStorage.clear();
+  answerCalls({ 'GET /program': () => ({ data: programWith() }) });
+  await completeSignIn(MEMBER);
+  openDay(content, content.days[0]!, null);
+  renderOnPhone(<SessionScreen />);
+  await wait();
+});
+
+afterEach(() => act(() => endSignIn('signIn')));
+
+it('runs to the rating with no touch, awake, aloud and with a buzz at each change', async () => {
+  expect(keepAwake.activateKeepAwakeAsync).toHaveBeenCalled();
+  await wait(119_000);
+  expect(keepAwake.deactivateKeepAwake).not.toHaveBeenCalled();
+  await wait(1000);
+
+  expect(screen.getByText('How is your pain now?')).toBeOnTheScreen();
+  expect(spoken()).toEqual(expect.arrayContaining(['Begin. Slowly.', 'Hold.', 'Get ready: rest.']));
+  expect(haptics.impactAsync).toHaveBeenCalledTimes(6);
+  expect(keepAwake.deactivateKeepAwake).toHaveBeenCalled();
+  expect(useUnsent.getState().logs).toMatchObject([{ finishedAt: expect.any(String), activeSeconds: 120 }]);
+
+  await press('Less pain');
+  await press('Save');
+  expect(router.dismissTo).toHaveBeenCalledWith('/');
+  expect(useUnsent.getState().logs).toMatchObject([{ painAfter: 0 }]);
+  expect(useSavedPlace.getState().place).toBeNull();
+});
+
+it('redraws no clip as the seconds pass, and restarts it with each repetition', async () => {
+  const drawStage = jest.spyOn(stage, 'ClipStage');
+  await wait(11_000);
+  expect(timer()).toBe('0:01');
+  expect(drawStage).not.toHaveBeenCalled();
+  await wait(1000);
+  expect(drawStage).toHaveBeenCalled();
+  drawStage.mockRestore();
+
+  await wait(6000);
+  const player = videoPlayers.get(hard!.videoKey)!;
+  player.currentTime = 2;
+  await wait(5999);
+  expect(player.currentTime).toBe(2);
+  await wait(1);
+  expect(player.currentTime).toBe(0);
+});
+
+it('has the easier clip loaded before it hurts, and swaps to that very player', async () => {
+  const preloaded = videoPlayers.get(medium!.videoKey)!;
+  expect(preloaded.playing).toBe(false);
+  await press('It hurts');
+  expect(preloaded.playing).toBe(true);
+  expect(screen.getByText(/dizziness, new numbness or weakness/)).toBeOnTheScreen();
+});
+
+it('holds the timer for the mistake clip, and carries on when it ends', async () => {
+  await press('Common mistake');
+  await wait(5000);
+  expect(isPlaying(hard!.mistakeVideoKey)).toBe(true);
+  act(() => videoPlayers.get(hard!.mistakeVideoKey)!.emit('playToEnd'));
+  expect([timer(), isPlaying(hard!.videoKey)]).toEqual(['0:12', true]);
+});
+
+it('pauses when the app goes to the background', async () => {
+  await wait(4000);
+  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, tell]) => tell('background')));
+  await wait(20_000);
+  expect([timer(), isPlaying(hard!.videoKey)]).toEqual(['0:08', false]);
+  await press('Resume');
+  await wait(1000);
+  expect(timer()).toBe('0:07');
+});
+
+it('remembers the mute, and then tells VoiceOver of each change', async () => {
+  await press('Mute spoken cues');
+  speech.speak.mockClear();
+  await wait(12_000);
+  expect(spoken()).toEqual([]);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+
+  screen.unmount();
+  useVoiceMute.setState({ muted: false });
+  await completeSignIn(MEMBER);
+  expect(useVoiceMute.getState().muted).toBe(true);
+});
+
+it('stays open through a 401, and keeps the log and the place when the member then leaves', async () => {
+  act(() => expireSignIn(MEMBER.token));
+  await wait(70_000);
+  expect(useAccountStore.getState().phase).toBe('signedIn');
+  screen.unmount();
+  await wait();
+  expect(useAccountStore.getState().phase).toBe('signIn');
+
+  await completeSignIn(MEMBER);
+  expect(useUnsent.getState().logs).toMatchObject([{ activeSeconds: 70 }]);
+  expect(useSavedPlace.getState().place).toMatchObject({ index: 1 });
+});
