@@ -1,10 +1,8 @@
-posture: onBack
+posture: bridging
 guides: [spine]
-start:
-  keep: { lowBack.bend: null, hips.bend: [upperSpine, y, 0.097] }
-end: { hips: { y: 0.31 }, upperBack: { bend: 10 } }
+end: { hips: { y: 0.285 }, upperBack: { bend: 10 } }
 glow: buttocks
-arrows: [{ follow: hips }]
+arrows: [{ at: hips, push: up, offset: [0, 0.22, -0.06] }]
 mistake:
   region: lowBack
-  pose: { hips: { y: 0.33 }, lowBack: { bend: -40 }, upperBack: { bend: 22 } }
+  pose: { hips: { y: 0.325 }, lowBack: { bend: -40 }, upperBack: { bend: 22 } }

@@ -1,3 +1,9 @@
 posture: faceDown
-breathing: true
-mistake: { region: neck, pose: { head: { bend: 20 } } }
+view: { turn: 56, tilt: 20 }
+loop: { seconds: 5 }
+# The back rises and falls with the breath.
+end: { hips: { y: 0.1, bend: 83 }, lowBack: { bend: 5 }, upperBack: { bend: 6 } }
+glow: lowBack
+mistake:
+  region: [neck, nape]
+  pose: { hips: { y: 0.094, bend: 87 }, lowBack: { bend: -10 }, upperBack: { bend: -4 }, neck: { bend: -38 }, head: { bend: -22 } }

@@ -1,4 +1,4 @@
-import { framedIn, HEIGHT, project, WIDTH } from '../draw/camera';
+import { framedIn, pixelsOutside, project } from '../draw/camera';
 import type { Shot } from '../draw/shot';
 import { distance } from '../math/vector';
 import { frameCount, type Script } from '../motion/script';
@@ -12,11 +12,13 @@ const MOST_MILLIMETRES_A_FRAME = 75;
 const NOTICEABLE_PIXELS = 8;
 
 export function outOfFrame({ camera, script }: Shot, probes: Probe[]): Finding[] {
-  return framedIn(script.view, probes).map(({ name, centre, radius }) => {
-    const [x, y] = project(camera, centre);
-    const amount = Math.max(-x, x - WIDTH, -y, y - HEIGHT) + radius * camera.pixelsPerMetre;
-    return { rule: 'framing', subject: `${name} out of frame`, amount, limit: 0, unit: 'px' };
-  });
+  return framedIn(script.view, probes).map((probe) => ({
+    rule: 'framing',
+    subject: `${probe.name} out of frame`,
+    amount: pixelsOutside(camera, probe),
+    limit: 0,
+    unit: 'px',
+  }));
 }
 
 export function jumps(before: Probe[], after: Probe[], frames: number): Finding[] {

@@ -6,6 +6,7 @@ import type { Move } from '../motion/script';
 import type { Arrow } from '../pose/schema';
 import { placeOf } from '../rig/landmarks';
 import { probesOf } from '../rig/probes';
+import type { Skeleton } from '../rig/skeleton';
 import type { Ball } from './camera';
 
 /** Points in the camera's axes, flattened onto the picture. */
@@ -50,9 +51,12 @@ function shiftClear(points: Vector[], obstacles: Ball[], pixel: number): Vector 
 /** Lays out a move's arrows. `pixel` is about the width of a pixel in metres. */
 export function arrowPathsOf(move: Move, performance: Performance, axes: Frame, pixel: number): ArrowPath[] {
   if (move.arrows.length === 0) return [];
-  const bodies = range(STEPS + 1).map(
-    (step) => performance(lerp(move.starts, move.arrives, step / STEPS)).body,
-  );
+  const bodiesOver = ([from, to]: [number, number]): Skeleton[] =>
+    range(STEPS + 1).map((step) => {
+      const share = lerp(from, to, step / STEPS);
+      return performance(lerp(move.starts, move.circles ? move.ends : move.arrives, share)).body;
+    });
+  const bodies = bodiesOver([0, 1]);
   const onPicture = (point: Vector): Vector => flat(localPoint(axes, point));
   const obstacles = bodies
     .filter((_, index) => index % 3 === 0)
@@ -61,13 +65,15 @@ export function arrowPathsOf(move: Move, performance: Performance, axes: Frame, 
 
   function pointsOf(arrow: Arrow): Vector[] {
     if ('push' in arrow) {
-      const middle = onPicture(placeOf(bodies[STEPS], arrow.at));
+      const middle = onPicture(placeOf(performance(move.arrives).body, arrow.at));
       const way = unit(flat(localDirection(axes, arrow.push)));
       return range(9).map((step) => add(middle, way, (step / 8 - 0.5) * SHORTEST * pixel));
     }
-    const trail = bodies.map((body) => onPicture(placeOf(body, arrow.follow)));
+    const trail = bodiesOver(arrow.span ?? [0, move.circles ? 0.8 : 1]).map((body) =>
+      onPicture(placeOf(body, arrow.follow)),
+    );
     const middle = mean(trail);
-    const growth = Math.max(1, (SHORTEST * pixel) / (lengthOf(trail) + 1e-6));
+    const growth = Math.max(1, (SHORTEST * pixel * (move.circles ? 3 : 1)) / (lengthOf(trail) + 1e-6));
     return trail.map((point) => add(middle, subtract(point, middle), growth));
   }
 

@@ -58,3 +58,9 @@ export function project({ frame, pixelsPerMetre }: Camera, point: Vector): Pixel
   const [x, y] = localPoint(frame, point);
   return [WIDTH / 2 + x * pixelsPerMetre, HEIGHT / 2 - y * pixelsPerMetre];
 }
+
+/** How far a ball sticks out of the picture. Negative when it is wholly inside. */
+export function pixelsOutside(camera: Camera, { centre, radius }: Ball): number {
+  const [x, y] = project(camera, centre);
+  return Math.max(-x, x - WIDTH, -y, y - HEIGHT) + radius * camera.pixelsPerMetre;
+}

@@ -22,7 +22,8 @@ function shadowOn(depths: Float32Array, sample: number, offsets: number[]): numb
 }
 
 function outlineOn(depths: Float32Array, sample: number): number {
-  const [above, below] = [sample - OUTLINE_WIDTH * COLUMNS, sample + OUTLINE_WIDTH * COLUMNS];
+  const above = sample - OUTLINE_WIDTH * COLUMNS;
+  const below = sample + OUTLINE_WIDTH * COLUMNS;
   if (above < 0 || below >= COLUMNS * ROWS) return 0;
   // The second difference ignores a steep but unbroken slope.
   const drop =
@@ -32,14 +33,18 @@ function outlineOn(depths: Float32Array, sample: number): number {
 }
 
 /** Outlines the raster, shades it under overhangs and shrinks it to RGBA pixels on a clear ground. */
-export function ink({ depths, colours, outlines }: Raster, pixelsPerMetre: number): Uint8ClampedArray {
+export function ink(
+  { depths, colours, outlines, lefts, rights }: Raster,
+  pixelsPerMetre: number,
+): Uint8ClampedArray {
   const pixels = new Uint8ClampedArray(WIDTH * HEIGHT * 4);
   const offsets = SHADOW_REACHES.map((reach) => {
     const samples = reach * pixelsPerMetre * OVERSAMPLE;
     return Math.round(samples * 0.88) * COLUMNS + Math.round(samples * 0.48);
   });
   for (let y = 0; y < HEIGHT; y++) {
-    for (let x = 0; x < WIDTH; x++) {
+    const last = Math.max(rights[y * 2], rights[y * 2 + 1]) >> 1;
+    for (let x = Math.min(lefts[y * 2], lefts[y * 2 + 1]) >> 1; x <= last; x++) {
       const corner = (y * COLUMNS + x) * OVERSAMPLE;
       let outer = 0;
       let green = 0;

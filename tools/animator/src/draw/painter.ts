@@ -7,7 +7,7 @@ import { moveAt, type Move } from '../motion/script';
 import { spotsOf, type BodyPart, type Landmark } from '../rig/landmarks';
 import { probesOf } from '../rig/probes';
 import type { Skeleton } from '../rig/skeleton';
-import { HEIGHT, project, WIDTH } from './camera';
+import { HEIGHT, pixelsOutside, project, WIDTH } from './camera';
 import { ink } from './ink';
 import { COLOURS, type Pen } from './pen';
 import { Raster } from './raster';
@@ -16,9 +16,9 @@ import { drawArrow, drawBreath, drawVerdict } from './signs';
 import { drawShadows, drawStage, SHADOW_SHRINK } from './stage';
 import { screenVertices, type Mark } from './vertices';
 
-const TRIANGLE_PIXELS = 5;
+const TRIANGLE_PIXELS = 6;
 const ARROW_FADE_FRAMES = 6;
-const UNMARKED: Mark = { spots: [], strength: 0 };
+const SHADOW_OPACITY = 0.5;
 const raster = new Raster();
 
 /** Draws the frames of one clip. A pose that comes round again is drawn only once. */
@@ -63,7 +63,9 @@ export class Painter {
     drawShadows(shadows.getContext('2d'), this.shot.camera, this.shot.script.props, probesOf(body));
     const pen = this.canvas.getContext('2d');
     pen.putImageData(this.stage, 0, 0);
+    pen.globalAlpha = SHADOW_OPACITY;
     pen.drawImage(shadows, 0, 0, WIDTH, HEIGHT);
+    pen.globalAlpha = 1;
     pen.drawImage(this.figure(body, move.glow), 0, 0);
     const scene = pen.getImageData(0, 0, WIDTH, HEIGHT);
     this.scenes.set(body, scene);
@@ -79,15 +81,25 @@ export class Painter {
       strength,
     });
     raster.clear();
-    const cell = clamp(TRIANGLE_PIXELS / camera.pixelsPerMetre, 0.007, 0.012);
-    for (const [part, surface] of figureOf(body, script.guides, cell)) {
-      const work = markOn(part, glow, body.channels.work);
-      const fault = markOn(part, script.fault?.region ?? [], body.channels.wrong);
-      raster.draw(surface, screenVertices(surface, camera, work, fault));
+    const cell = clamp(TRIANGLE_PIXELS / camera.pixelsPerMetre, 0.009, 0.013);
+    const seen = probesOf(body).filter(
+      (probe) => pixelsOutside(camera, { ...probe, radius: -probe.radius - 0.05 }) < 0,
+    );
+    for (const [part, surface] of figureOf(
+      body,
+      new Set(seen.map((probe) => probe.part)),
+      script.guides,
+      cell,
+    )) {
+      const marks = [
+        markOn(part, glow, body.channels.work),
+        markOn(part, script.fault?.region ?? [], -body.channels.wrong),
+      ];
+      raster.draw(surface, screenVertices(surface, camera, marks));
     }
     if (script.props.chair) {
       const chair = chairSurface(script.props.chair);
-      raster.draw(chair, screenVertices(chair, camera, UNMARKED, UNMARKED));
+      raster.draw(chair, screenVertices(chair, camera, []));
     }
     this.layer
       .getContext('2d')
@@ -98,8 +110,9 @@ export class Painter {
   /** Arrows show the way out until the hold ends, then the way back. */
   private drawArrows(pen: Pen, move: Move, frame: number): void {
     const { script, camera, arrows } = this.shot;
-    const isReturning = frame > move.leaves;
-    const [from, to] = isReturning ? [move.leaves, move.ends] : [move.starts, move.leaves];
+    const turnsAt = move.circles ? move.ends : move.leaves;
+    const isReturning = frame > turnsAt;
+    const [from, to] = isReturning ? [turnsAt, move.ends] : [move.starts, turnsAt];
     pen.globalAlpha = smoothstep(0, ARROW_FADE_FRAMES, Math.min(frame - from, to - frame));
     for (const { points, follows } of arrows[script.moves.indexOf(move)]) {
       if (isReturning && !follows) continue;

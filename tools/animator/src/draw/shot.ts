@@ -38,7 +38,7 @@ export function shotOf(script: Script): Shot {
   ];
   const subject = [
     ...probes.flatMap((ofBody) => framedIn(view, ofBody)),
-    ...(view.frame === 'body' ? scenery.map((centre) => ({ centre, radius: -0.03 })) : []),
+    ...(view.frame === 'body' ? scenery.map((centre) => ({ centre, radius: -0.015 })) : []),
     ...(script.breathing || script.fault?.breathing ? bodies.map(breathBall) : []),
   ];
   const axes = axesOf(view);

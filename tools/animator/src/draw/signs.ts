@@ -81,9 +81,9 @@ export function drawBreath(pen: Pen, camera: Camera, body: Skeleton, { flow, pro
     const stream = range(9).map((step) => {
       const travelled = progress * 0.35 + (step / 8) * 0.65;
       const out = flow === 'out' ? travelled : 1 - travelled;
-      const spread = fan * (0.014 + 0.05 * out * out + 0.015 * out);
+      const spread = fan * (0.022 + 0.05 * out * out + 0.02 * out);
       return project(camera, pointIn(body.head, [spread * 0.6, -0.04 + spread, lerp(0.12, 0.27, out)]));
     });
-    drawArrow(pen, stream, COLOURS.air, 3.5);
+    drawArrow(pen, stream, COLOURS.air, 4.5);
   }
 }

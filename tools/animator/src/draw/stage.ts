@@ -18,7 +18,7 @@ export function matCorners(balls: Ball[], { chair }: Props): Vector[] {
   const near = balls.filter(({ centre, radius }) => centre[1] - radius < 0.2).map((ball) => ball.centre);
   const { low, high } = boxAround(
     [...near, ...(chair ? chairCorners(chair) : []), [0.22, 0, 0], [-0.22, 0, 0]],
-    0.1,
+    0.075,
   );
   return [
     [low[0], 0, low[2]],
@@ -41,7 +41,7 @@ function drawFloor(pen: Pen, camera: Camera, props: Props, balls: Ball[]): void 
     fillShape(pen, top, COLOURS.mat, 10);
     return;
   }
-  const { low, high } = boxAround(corners, 0.1);
+  const { low, high } = boxAround(corners, 0.125);
   const rim = range(72).map((step) => {
     const angle = (step * Math.PI) / 36;
     const on = (axis: number, wave: number): number =>
@@ -105,7 +105,7 @@ function drawBlot(pen: Pen, camera: Camera, plane: Frame, { centre, radius }: Ba
   const fade = pen.createRadialGradient(0, 0, 0, 0, 0, 1);
   fade.addColorStop(
     0,
-    `rgba(0,64,96,${((0.03 + 0.17 * Math.exp(-gap * 16)) * (1 - gap / reach)).toFixed(3)})`,
+    `rgba(0,64,96,${((0.07 + 0.36 * Math.exp(-gap * 16)) * (1 - gap / reach)).toFixed(3)})`,
   );
   fade.addColorStop(1, 'rgba(0,64,96,0)');
   pen.fillStyle = fade;

@@ -1,62 +1,76 @@
 import { rod } from '../figure/fields';
 import type { Surface } from '../figure/surface';
-import { localDirection, localPoint } from '../math/frame';
+import { directionIn, localDirection, localPoint } from '../math/frame';
 import { smoothstep } from '../math/scalar';
-import { unit } from '../math/vector';
+import { unit, type Vector } from '../math/vector';
 import type { Spot } from '../rig/landmarks';
 import { HEIGHT, WIDTH, type Camera } from './camera';
 
 /** The figure is drawn this many times larger each way, then shrunk, to smooth its edges. */
 export const OVERSAMPLE = 2;
 
-/** What is known of each vertex on screen, packed in this order. */
-export const [X, Y, DEPTH, FACING, LIGHT, WORK, FAULT, VERTEX_SIZE] = [0, 1, 2, 3, 4, 5, 6, 7];
+/** For each vertex: its sample position, depth, how far it faces the camera, its light and its mark. */
+export type ScreenVertices = Record<'xs' | 'ys' | 'zs' | 'facings' | 'lights' | 'marks', Float32Array>;
 
+/** A positive strength marks work, and a negative one a mistake. */
 export interface Mark {
   spots: Spot[];
   strength: number;
 }
 
 /** Relative to the camera, so that every view is lit alike. */
-const [LIGHT_X, LIGHT_Y, LIGHT_Z] = unit([-0.38, 0.7, 0.62]);
-const MARK_FEATHER = 0.016;
+const LIGHT = unit([-0.38, 0.7, 0.62]);
+const MARK_FEATHER = 0.014;
 
-function addMark(
-  vertices: Float32Array,
-  { mesh, frame }: Surface,
-  { spots, strength }: Mark,
-  slot: number,
-): void {
-  if (strength === 0) return;
-  for (const { from, to, radius } of spots) {
-    const away = rod(localPoint(frame, from), localPoint(frame, to), radius, radius);
-    for (let at = 0, out = slot; at < mesh.positions.length; at += 3, out += VERTEX_SIZE) {
-      const gap = away(mesh.positions[at], mesh.positions[at + 1], mesh.positions[at + 2]);
-      vertices[out] = Math.max(vertices[out], strength * smoothstep(MARK_FEATHER, -MARK_FEATHER, gap));
-    }
+function alongAxis(triples: number[], axis: Vector, times = 1, plus = 0): Float32Array {
+  const [x, y, z] = axis;
+  const values = new Float32Array(triples.length / 3);
+  for (let index = 0; index < values.length; index++) {
+    values[index] =
+      plus + times * (x * triples[index * 3] + y * triples[index * 3 + 1] + z * triples[index * 3 + 2]);
   }
+  return values;
 }
 
-export function screenVertices(surface: Surface, camera: Camera, work: Mark, fault: Mark): Float32Array {
-  const { positions, normals } = surface.mesh;
-  const [right, up, toward] = [camera.frame.x, camera.frame.y, camera.frame.z].map((axis) =>
-    localDirection(surface.frame, axis),
-  );
-  const origin = localPoint(camera.frame, surface.frame.origin);
-  const zoom = camera.pixelsPerMetre * OVERSAMPLE;
-  const along = (axis: typeof right, list: number[], at: number): number =>
-    axis[0] * list[at] + axis[1] * list[at + 1] + axis[2] * list[at + 2];
-  const vertices = new Float32Array((positions.length / 3) * VERTEX_SIZE);
-  for (let at = 0, out = 0; at < positions.length; at += 3, out += VERTEX_SIZE) {
-    vertices[out + X] = (WIDTH * OVERSAMPLE) / 2 + (origin[0] + along(right, positions, at)) * zoom;
-    vertices[out + Y] = (HEIGHT * OVERSAMPLE) / 2 - (origin[1] + along(up, positions, at)) * zoom;
-    vertices[out + DEPTH] = origin[2] + along(toward, positions, at);
-    const facing = along(toward, normals, at);
-    const lit = along(right, normals, at) * LIGHT_X + along(up, normals, at) * LIGHT_Y + facing * LIGHT_Z;
-    vertices[out + FACING] = facing;
-    vertices[out + LIGHT] = 0.08 + 0.62 * smoothstep(-0.25, 0.6, lit) + 0.29 * smoothstep(0.55, 1.05, lit);
+function marksOn({ mesh: { positions }, frame }: Surface, marks: Mark[]): Float32Array {
+  const values = new Float32Array(positions.length / 3);
+  for (const { spots, strength } of marks.filter((mark) => mark.strength !== 0)) {
+    for (const { from, to, radius } of spots) {
+      // A mark spreads as it strengthens, because a half-faded colour looks muddy on the clothes.
+      const spread = radius * (0.4 + 0.6 * Math.abs(strength));
+      const opacity = Math.sign(strength) * smoothstep(0, 0.5, Math.abs(strength));
+      const away = rod(localPoint(frame, from), localPoint(frame, to), spread, spread);
+      for (let index = 0; index < values.length; index++) {
+        const gap = away(positions[index * 3], positions[index * 3 + 1], positions[index * 3 + 2]);
+        const value = opacity * smoothstep(MARK_FEATHER, -MARK_FEATHER, gap);
+        if (Math.abs(value) > Math.abs(values[index])) values[index] = value;
+      }
+    }
   }
-  addMark(vertices, surface, work, WORK);
-  addMark(vertices, surface, fault, FAULT);
-  return vertices;
+  return values;
+}
+
+export function screenVertices(surface: Surface, camera: Camera, marks: Mark[]): ScreenVertices {
+  const { positions, normals } = surface.mesh;
+  const [right, up, toward, light] = [
+    camera.frame.x,
+    camera.frame.y,
+    camera.frame.z,
+    directionIn(camera.frame, LIGHT),
+  ].map((axis) => localDirection(surface.frame, axis));
+  const [x, y, z] = localPoint(camera.frame, surface.frame.origin);
+  const zoom = camera.pixelsPerMetre * OVERSAMPLE;
+  const lights = alongAxis(normals, light);
+  for (let index = 0; index < lights.length; index++) {
+    lights[index] =
+      0.06 + 0.63 * smoothstep(-0.15, 0.62, lights[index]) + 0.29 * smoothstep(0.55, 1.05, lights[index]);
+  }
+  return {
+    xs: alongAxis(positions, right, zoom, (WIDTH * OVERSAMPLE) / 2 + x * zoom),
+    ys: alongAxis(positions, up, -zoom, (HEIGHT * OVERSAMPLE) / 2 - y * zoom),
+    zs: alongAxis(positions, toward, 1, z),
+    facings: alongAxis(normals, toward),
+    lights,
+    marks: marksOn(surface, marks),
+  };
 }

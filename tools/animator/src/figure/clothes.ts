@@ -31,7 +31,7 @@ export function trunkPaint(guides: Guides, channels: Channels): Paint {
     if (showsSpine && isSpineDot(across, up, forward)) return GUIDE;
     if (up < HEM) return LEGGINGS;
     if (up < HEM + TRIM_WIDTH) return TRIM;
-    const overCollar = up - 0.492 + forward * 0.42 - across * across * 3.6;
+    const overCollar = up - 0.499 + forward * 0.36 - across * across * 3.6;
     const isNeck = Math.abs(across) < 0.085 || up > 0.56;
     if (isNeck && overCollar > -TRIM_WIDTH) return overCollar > 0 ? SKIN : TRIM;
     return showsBlades && isBlade(across, up, forward, channels) ? GUIDE : SHIRT;

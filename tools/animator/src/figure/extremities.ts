@@ -4,7 +4,7 @@ import type { Side } from '../rig/skeleton';
 import { ellipsoid, melt, rod, type Field } from './fields';
 import { SKIN, SOCK } from './materials';
 import { meshOf, type Box } from './mesher';
-import { meshOnce, rigidSurface, type Surface } from './surface';
+import { painted, rigid, type Surface } from './surface';
 
 const HAND_BOX: Box = { low: [-0.09, -0.03, -0.03], high: [0.06, 0.18, 0.09] };
 const FOOT_BOX: Box = { low: [-0.06, -0.07, -0.04], high: [0.06, 0.19, 0.09] };
@@ -52,13 +52,13 @@ function onSide(frame: Frame, sign: number): Frame {
 
 export function handSurface({ arm, sign }: Side): Surface {
   const curl = Math.round(arm.curl * CURL_STEPS) / CURL_STEPS;
-  const mesh = meshOnce(`hand ${curl} ${arm.twoFingers}`, () =>
-    meshOf(handField(curl, arm.twoFingers), HAND_BOX, 0.0035),
+  return rigid(`hand ${curl} ${arm.twoFingers}`, onSide(arm.tip, sign), () =>
+    painted(meshOf(handField(curl, arm.twoFingers), HAND_BOX, 0.004), () => SKIN),
   );
-  return rigidSurface(mesh, onSide(arm.tip, sign), () => SKIN);
 }
 
 export function footSurface({ leg, sign }: Side): Surface {
-  const mesh = meshOnce('foot', () => meshOf(footField(), FOOT_BOX, 0.006));
-  return rigidSurface(mesh, onSide(leg.tip, -sign), () => SOCK);
+  return rigid('foot', onSide(leg.tip, -sign), () =>
+    painted(meshOf(footField(), FOOT_BOX, 0.007), () => SOCK),
+  );
 }

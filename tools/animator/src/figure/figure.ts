@@ -1,5 +1,6 @@
 import { smoothstep } from '../math/scalar';
 import { distance, dot, subtract, type Vector } from '../math/vector';
+import { roundedJson } from '../math/rounded';
 import type { Guides } from '../pose/schema';
 import type { BodyPart } from '../rig/landmarks';
 import { boneDirections, type Limb } from '../rig/limb';
@@ -9,8 +10,8 @@ import { footSurface, handSurface } from './extremities';
 import { melt, rod, smoothMin, type Field } from './fields';
 import { headSurfaces } from './head';
 import { boxAround, meshOf } from './mesher';
-import { bentSurface, type Paint, type Surface } from './surface';
-import { torsoOf } from './torso';
+import { painted, placesOn, reused, type Paint, type Surface } from './surface';
+import { torsoOf, type Torso } from './torso';
 
 interface Build {
   upper: [first: number, last: number, muscle: number];
@@ -22,9 +23,9 @@ interface Build {
 }
 
 const ARM: Build = {
-  upper: [0.043, 0.03, 0.004],
+  upper: [0.041, 0.03, 0.005],
   lower: [0.03, 0.0205, 0.007],
-  fillet: 0.018,
+  fillet: 0.008,
   fades: [0.05, 0.13],
   paint: armPaint,
 };
@@ -58,25 +59,58 @@ function limbSurface(limb: Limb, build: Build, trunk: Field, cell: number): Surf
     return [isUpper ? along : along + distance(root, joint), 0, 0];
   };
   const box = boxAround([root, joint, end], build.upper[0] + fillet);
-  return bentSurface(meshOf(field, box, cell), placeOf, build.paint);
+  const mesh = meshOf(field, box, cell);
+  return painted(mesh, build.paint, placesOn(mesh, placeOf));
 }
 
-/** The skin of each part of the body, in triangles about `cell` metres wide. */
-export function figureOf(body: Skeleton, guides: Guides, cell: number): [BodyPart, Surface][] {
-  const torso = torsoOf(body);
+function trunkSurface(body: Skeleton, torso: Torso, guides: Guides, cell: number): Surface {
   const box = boxAround(
     [...body.spine, ...body.neck].map((link) => link.origin),
     0.2,
   );
-  const trunk = bentSurface(meshOf(torso.field, box, cell), torso.placeOf, trunkPaint(guides, body.channels));
-  return [
-    ['trunk', trunk],
-    ...headSurfaces(body.head).map((surface): [BodyPart, Surface] => ['head', surface]),
-    ...body.sides.flatMap((side): [BodyPart, Surface][] => [
-      [`${side.name}Arm`, limbSurface(side.arm, ARM, torso.field, cell * 0.85)],
-      [`${side.name}Arm`, handSurface(side)],
-      [`${side.name}Leg`, limbSurface(side.leg, LEG, torso.field, Math.max(cell, 0.011))],
-      [`${side.name}Leg`, footSurface(side)],
-    ]),
+  const mesh = meshOf(torso.field, box, cell);
+  const surface = painted(mesh, trunkPaint(guides, body.channels), placesOn(mesh, torso.placeOf));
+  return { ...surface, isDetailed: guides.includes('spine') || guides.includes('blades') };
+}
+
+/** The skin of each of the given parts of the body, in triangles about `cell` metres wide. */
+export function figureOf(
+  body: Skeleton,
+  parts: Set<BodyPart>,
+  guides: Guides,
+  cell: number,
+): [BodyPart, Surface][] {
+  const { spine, girths, neck, sides } = body;
+  const torso = torsoOf(body);
+  const landmarks = [
+    spine[0],
+    spine[26],
+    spine[49],
+    neck[3],
+    girths[17],
+    girths[35],
+    sides.map(({ arm }) => arm.root),
   ];
+  const trunkShape = roundedJson([landmarks, guides, cell]);
+  const limb = (part: BodyPart, bones: Limb, build: Build, size: number): Surface => {
+    const shape = roundedJson([
+      bones.root,
+      bones.joint,
+      bones.end,
+      size,
+      build === LEG ? [spine[0], spine[16]] : trunkShape,
+    ]);
+    return reused(part, shape, () => limbSurface(bones, build, torso.field, size));
+  };
+  const surfacesOf = (part: BodyPart): Surface[] => {
+    if (part === 'head') return headSurfaces(body.head);
+    if (part === 'trunk') return [reused(part, trunkShape, () => trunkSurface(body, torso, guides, cell))];
+    const side = sides[part.startsWith('left') ? 0 : 1];
+    return part.endsWith('Arm')
+      ? [limb(part, side.arm, ARM, cell * 0.85), handSurface(side)]
+      : [limb(part, side.leg, LEG, Math.max(cell, 0.012)), footSurface(side)];
+  };
+  return [...parts].flatMap((part) =>
+    surfacesOf(part).map((surface): [BodyPart, Surface] => [part, surface]),
+  );
 }

@@ -3,28 +3,28 @@ import { smoothstep } from '../math/scalar';
 import { ellipsoid, melt, rod, smoothMin, type Field } from './fields';
 import { EYE_WHITE, HAIR, LASHES, LIPS, SHIRT, SKIN } from './materials';
 import { meshOf, type Box } from './mesher';
-import { meshOnce, rigidSurface, type Paint, type Surface } from './surface';
+import { painted, rigid, type Paint, type Surface } from './surface';
 
 const BOX: Box = { low: [-0.1, -0.11, -0.12], high: [0.1, 0.18, 0.12] };
-const CELL = 0.0035;
+const CELL = 0.004;
 
 function faceField(): Field {
   const skull = ellipsoid([0, 0.022, 0], [0.07, 0.085, 0.087]);
   const cheeks = ellipsoid([0, -0.022, 0.026], [0.057, 0.058, 0.056]);
   const jaw = rod([0, -0.04, 0.022], [0, -0.064, 0.054], 0.036, 0.021);
   const nose = rod([0, 0.004, 0.08], [0, -0.021, 0.092], 0.003, 0.0078);
-  const lips = ellipsoid([0, -0.048, 0.073], [0.017, 0.007, 0.008]);
+  const lips = ellipsoid([0, -0.047, 0.07], [0.018, 0.012, 0.009]);
   const ears = [1, -1].map((sign) => ellipsoid([sign * 0.07, -0.006, -0.002], [0.008, 0.02, 0.013]));
   return melt(0.005, melt(0.009, melt(0.014, skull, cheeks, jaw), nose), lips, ...ears);
 }
 
 function hairField(): Field {
   const cap = ellipsoid([0, 0.031, -0.004], [0.079, 0.091, 0.098]);
-  const bun = ellipsoid([0, 0.122, -0.045], [0.041, 0.037, 0.04]);
+  const bun = ellipsoid([0, 0.125, -0.032], [0.041, 0.037, 0.04]);
   const cut: Field = (x, y, z) => {
     const parting = 0.013 * smoothstep(0.03, 0.07, z) * (1 - Math.abs(x - 0.02) * 24);
     const hairline =
-      -0.066 + 0.074 * smoothstep(-0.038, -0.008, z) + 0.046 * smoothstep(0.02, 0.075, z) + parting;
+      -0.056 + 0.064 * smoothstep(-0.055, -0.004, z) + 0.046 * smoothstep(0.02, 0.075, z) + parting;
     return -smoothMin(-cap(x, y, z), (y - hairline) * 0.5, 0.006);
   };
   return melt(0.006, cut, bun);
@@ -44,21 +44,13 @@ const facePaint: Paint = (x, y, z) => {
 };
 
 const hairPaint: Paint = (x, y, z) => {
-  const isHairTie = Math.abs((y - 0.031) * 0.91 - (z + 0.004) * 0.41 - 0.0915) < 0.004;
-  return isHairTie && x * x + (y - 0.114) ** 2 + (z + 0.042) ** 2 < 0.046 ** 2 ? SHIRT : HAIR;
+  const isHairTie = Math.abs((y - 0.031) * 0.958 - (z + 0.004) * 0.285 - 0.0915) < 0.004;
+  return isHairTie && x * x + (y - 0.118) ** 2 + (z + 0.03) ** 2 < 0.046 ** 2 ? SHIRT : HAIR;
 };
 
 export function headSurfaces(head: Frame): Surface[] {
   return [
-    rigidSurface(
-      meshOnce('face', () => meshOf(faceField(), BOX, CELL)),
-      head,
-      facePaint,
-    ),
-    rigidSurface(
-      meshOnce('hair', () => meshOf(hairField(), BOX, CELL)),
-      head,
-      hairPaint,
-    ),
+    rigid('face', head, () => ({ ...painted(meshOf(faceField(), BOX, CELL), facePaint), isDetailed: true })),
+    rigid('hair', head, () => painted(meshOf(hairField(), BOX, CELL), hairPaint)),
   ];
 }

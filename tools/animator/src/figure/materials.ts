@@ -42,5 +42,5 @@ export const LEGGINGS = material('#256b92', '#125277', '#04334f', '#02223a');
 export const SOCK = material('#ffffff', '#fafdff', '#b9d1e0', '#6a90a6');
 export const GUIDE = material('#f4fff9', '#e8fdf3', '#cdeee0', '#005570');
 export const WOOD = material('#f3dfc0', '#e6c9a0', '#c4a175', '#9c7b52');
-export const WORKING = material('#ffe08a', '#ffc94d', '#eda52b', '#b97a12');
-export const WRONG = material('#f2695c', '#e04a3f', '#b3302a', '#88221d');
+export const WORKING = material('#ffe08a', '#ffc94d', '#f7b235', '#b97a12');
+export const WRONG = material('#fa7060', '#ee4f42', '#d23a31', '#88221d');

@@ -15,7 +15,7 @@ export interface Box {
 }
 
 /** Blended fields overstate distance a little, so a block is skipped only when it is well clear. */
-const CLEARANCE = 1.15;
+const CLEARANCE = 1;
 
 export function boxAround(points: Vector[], margin: number): Box {
   const edge = (pick: typeof Math.min, offset: number): Vector => {
@@ -66,7 +66,10 @@ export function meshOf(field: Field, { low, high }: Box, cell: number): Mesh {
       if (samples[at] < 0) inside++;
     }
     if (inside === 0 || inside === 8) return;
-    let [x, y, z, edges] = [0, 0, 0, 0];
+    let x = 0;
+    let y = 0;
+    let z = 0;
+    let edges = 0;
     for (let corner = 0; corner < 8; corner++) {
       for (let bit = 1; bit < 8; bit *= 2) {
         if (corner & bit || corners[corner] * corners[corner | bit] > 0) continue;
@@ -92,8 +95,9 @@ export function meshOf(field: Field, { low, high }: Box, cell: number): Mesh {
     if (i >= countX - 1 || j >= countY - 1 || k >= countZ - 1) return;
     if (size === 1) return visitCell(i, j, k);
     const half = size / 2;
-    const away = field(lowX + (i + half) * cell, lowY + (j + half) * cell, lowZ + (k + half) * cell);
-    if (size <= 8 && Math.abs(away) > size * cell * CLEARANCE) return;
+    const away =
+      size > 8 ? 0 : field(lowX + (i + half) * cell, lowY + (j + half) * cell, lowZ + (k + half) * cell);
+    if (Math.abs(away) > size * cell * CLEARANCE) return;
     for (let child = 0; child < 8; child++) {
       visitBlock(i + (child & 1) * half, j + ((child >> 1) & 1) * half, k + (child >> 2) * half, half);
     }
@@ -103,7 +107,8 @@ export function meshOf(field: Field, { low, high }: Box, cell: number): Mesh {
   for (const index of crossed) {
     for (let axis = 0; axis < 3; axis++) {
       if (samples[index] * samples[index + strides[axis]] > 0) continue;
-      const [first, second] = [strides[(axis + 1) % 3], strides[(axis + 2) % 3]];
+      const first = strides[(axis + 1) % 3];
+      const second = strides[(axis + 2) % 3];
       const a = vertexIn[index] - 1;
       const b = vertexIn[index - first] - 1;
       const c = vertexIn[index - first - second] - 1;

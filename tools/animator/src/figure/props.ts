@@ -3,11 +3,12 @@ import type { Vector } from '../math/vector';
 import type { Chair, Wall } from '../pose/schema';
 import { melt, rod, roundedBox, type Field } from './fields';
 import { WOOD } from './materials';
-import { meshOf } from './mesher';
-import { meshOnce, rigidSurface, type Surface } from './surface';
+import { meshOf, type Box } from './mesher';
+import { painted, rigid, type Surface } from './surface';
 
 const SEAT_HEIGHT = 0.44;
 const BACKREST_HEIGHT = 0.86;
+const CHAIR_BOX: Box = { low: [-0.23, -0.02, -0.22], high: [0.23, 0.88, 0.28] };
 
 function chairField(backrest: boolean): Field {
   const seat = roundedBox([0, SEAT_HEIGHT - 0.018, 0.055], [0.205, 0.018, 0.205], 0.016);
@@ -34,10 +35,9 @@ function chairFrame({ x, z, turn }: Chair): Frame {
 
 export function chairSurface(chair: Chair): Surface {
   const kind = kindOf(chair);
-  const mesh = meshOnce(kind, () =>
-    meshOf(CHAIR_FIELDS[kind], { low: [-0.23, -0.02, -0.22], high: [0.23, 0.88, 0.28] }, 0.008),
+  return rigid(kind, chairFrame(chair), () =>
+    painted(meshOf(CHAIR_FIELDS[kind], CHAIR_BOX, 0.009), () => WOOD),
   );
-  return rigidSurface(mesh, chairFrame(chair), () => WOOD);
 }
 
 export function distanceToChair(chair: Chair, point: Vector): number {

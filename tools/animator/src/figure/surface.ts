@@ -12,32 +12,42 @@ export interface Surface {
   frame: Frame;
   places: number[];
   paint: Paint;
+  /** At each vertex. A detailed surface also has marks small enough to fall between vertices. */
+  materials: Material[];
+  isDetailed?: boolean;
 }
 
-/** A mesh that keeps its shape, painted by its own coordinates. */
-export function rigidSurface(mesh: Mesh, frame: Frame, paint: Paint): Surface {
-  return { mesh, frame, places: mesh.positions, paint };
+/** A mesh that is painted by its own coordinates, unless given other places. */
+export function painted(mesh: Mesh, paint: Paint, places = mesh.positions): Surface {
+  const materials: Material[] = [];
+  for (let at = 0; at < places.length; at += 3)
+    materials.push(paint(places[at], places[at + 1], places[at + 2]));
+  return { mesh, frame: WORLD, places, paint, materials };
 }
 
-/** A mesh built in the world for one pose. */
-export function bentSurface(
-  mesh: Mesh,
+export function placesOn(
+  { positions }: Mesh,
   placeOf: (x: number, y: number, z: number) => Vector,
-  paint: Paint,
-): Surface {
-  const { positions } = mesh;
+): number[] {
   const places: number[] = [];
-  for (let index = 0; index < positions.length; index += 3) {
-    const place = placeOf(positions[index], positions[index + 1], positions[index + 2]);
+  for (let at = 0; at < positions.length; at += 3) {
+    const place = placeOf(positions[at], positions[at + 1], positions[at + 2]);
     places.push(place[0], place[1], place[2]);
   }
-  return { mesh, frame: WORLD, places, paint };
+  return places;
 }
 
-const rigidMeshes = new Map<string, Mesh>();
+const kept = new Map<string, { shape: string; surface: Surface }>();
 
-export function meshOnce(name: string, build: () => Mesh): Mesh {
-  const mesh = rigidMeshes.get(name) ?? build();
-  rigidMeshes.set(name, mesh);
-  return mesh;
+/** Builds the named surface again only when its shape differs from the last one's. */
+export function reused(name: string, shape: string, build: () => Surface): Surface {
+  const last = kept.get(name);
+  const surface = last?.shape === shape ? last.surface : build();
+  kept.set(name, { shape, surface });
+  return surface;
+}
+
+/** A surface that keeps its shape, and is only moved. */
+export function rigid(name: string, frame: Frame, build: () => Surface): Surface {
+  return { ...reused(name, name, build), frame };
 }

@@ -1,6 +1,6 @@
 import { pointIn } from '../math/frame';
 import { clamp, lerp } from '../math/scalar';
-import { add, mix, type Vector } from '../math/vector';
+import { mix, type Vector } from '../math/vector';
 import { LINK_LENGTH } from '../rig/proportions';
 import type { Skeleton } from '../rig/skeleton';
 import { ellipsoidDistance, melt, rod, smoothMin, type Field } from './fields';
@@ -14,9 +14,12 @@ export interface Torso {
 const LOWEST_LINK = 2;
 const HIGHEST_LINK = 42;
 const SEAT_DEPTH = 0.105;
-const YOKE_HEIGHT = 0.07;
+const YOKE_HEIGHT = 0.088;
 /** Each link packs its origin and its x, y and z axes. */
-const [STRIDE, ACROSS, UP, FORWARD] = [12, 3, 6, 9];
+const STRIDE = 12;
+const ACROSS = 3;
+const UP = 6;
+const FORWARD = 9;
 
 /** An oval swept along the spine, closed by a dome at each end. */
 function sweptTrunk({ spine, girths }: Skeleton): Torso {
@@ -49,9 +52,11 @@ function sweptTrunk({ spine, girths }: Skeleton): Torso {
     place[0] = lerp(offset(link, ACROSS, x, y, z), offset(link + 1, ACROSS, x, y, z), share);
     place[1] = (link + share) * LINK_LENGTH + under + over;
     place[2] = lerp(offset(link, FORWARD, x, y, z), offset(link + 1, FORWARD, x, y, z), share);
-    const front = lerp(girths[link].front, girths[link + 1].front, share);
-    const back = lerp(girths[link].back, girths[link + 1].back, share);
-    const halfWidth = lerp(girths[link].halfWidth, girths[link + 1].halfWidth, share);
+    // The upper dome carries on the chest's taper, so that no ridge shows where it starts.
+    const taper = share + Math.min(over, YOKE_HEIGHT) / LINK_LENGTH;
+    const front = lerp(girths[link].front, girths[link + 1].front, taper);
+    const back = lerp(girths[link].back, girths[link + 1].back, taper);
+    const halfWidth = lerp(girths[link].halfWidth, girths[link + 1].halfWidth, taper);
     const dome = over ? YOKE_HEIGHT : SEAT_DEPTH;
     return ellipsoidDistance(
       place[0],
@@ -77,8 +82,8 @@ export function torsoOf(body: Skeleton): Torso {
   const { spine, neck, sides } = body;
   const trunk = sweptTrunk(body);
   const [left, right] = sides.map(({ sign, arm }) => {
-    const nape = pointIn(spine[49], [sign * 0.02, 0.004, -0.034]);
-    return rod(nape, add(mix(arm.root, nape, 0.1), spine[45].y, -0.002), 0.034, 0.033);
+    const nape = pointIn(spine[49], [sign * 0.02, 0.002, -0.028]);
+    return rod(nape, mix(arm.root, nape, 0.07), 0.033, 0.038);
   });
   const column = melt(
     0.002,

@@ -26,12 +26,12 @@ interface Scene {
 }
 
 const MISTAKE_SECONDS = { leadIn: 0.4, wrong: 1.8, mending: 1.3, right: 2.2 };
-const RESTING_LOOP = { seconds: 6, alternate: false };
+const RESTING_LOOP = { seconds: 6, hold: 0, alternate: false };
 
 function paceOf(dose: Dose, file: PoseFile): Pace {
   if (dose.reps === null) {
-    const { seconds, alternate } = file.loop ?? RESTING_LOOP;
-    return { oneWay: seconds / (alternate ? 4 : 2), hold: 0, alternate };
+    const { seconds, hold, alternate } = file.loop ?? RESTING_LOOP;
+    return { oneWay: seconds / (alternate ? 4 : 2), hold, alternate };
   }
   return {
     oneWay: dose.moveSeconds / 2,
@@ -47,7 +47,7 @@ function endOf({ start, presets }: Scene, patch: PosePatch): Pose {
 function demonstrate(scene: Scene): Pick<Script, 'keys' | 'moves'> {
   const { file, presets, pace, start } = scene;
   const timeline = new Timeline(start);
-  const repeat = ({ via, end, back, arrows, glow }: Repetition, mirrored: boolean): Move => {
+  const repeat = ({ via, end, back, arrows, glow, view }: Repetition, mirrored: boolean): Move => {
     const facing = (path: Pose[]): Pose[] => (mirrored ? path.map(mirrorPose) : path);
     const peak = endOf(scene, end);
     const wayOut = pathOf(start, via, peak, presets);
@@ -59,6 +59,8 @@ function demonstrate(scene: Scene): Pick<Script, 'keys' | 'moves'> {
       ends: timeline.travel(facing(wayBack), pace.oneWay),
       arrows: mirrored ? arrows.map(mirrorArrow) : arrows,
       glow: mirrored ? glow.map(otherSide) : glow,
+      circles: back !== undefined,
+      view,
     };
   };
   const sides = pace.alternate ? [false, true] : [false];

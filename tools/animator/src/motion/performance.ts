@@ -1,3 +1,4 @@
+import { roundedJson } from '../math/rounded';
 import type { Moment } from '../pose/pose';
 import type { Skeleton } from '../rig/skeleton';
 import { settle } from '../rig/supports';
@@ -12,12 +13,6 @@ export interface Instant {
 
 /** The figure at any frame of a script. Frames that show the same pose share one `body`. */
 export type Performance = (frame: number) => Instant;
-
-export function roundedJson(value: unknown): string {
-  return JSON.stringify(value, (_, item: unknown) =>
-    typeof item === 'number' ? Math.round(item * 1e5) : item,
-  );
-}
 
 export function perform(script: Script): Performance {
   const bodies = new Map<string, Skeleton>();

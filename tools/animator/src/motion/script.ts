@@ -18,6 +18,10 @@ export interface Move {
   ends: number;
   arrows: Arrow[];
   glow: Landmark[];
+  /** It comes back by another way, so its arrows go all the way round. */
+  circles?: boolean;
+  /** The camera cuts to this for the move. */
+  view?: Partial<View>;
 }
 
 export interface Fault {

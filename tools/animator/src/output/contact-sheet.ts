@@ -1,9 +1,8 @@
 import { createCanvas } from '@napi-rs/canvas';
 import { describeDose } from '@back-and-neck/domain';
 import { HEIGHT, WIDTH } from '../draw/camera';
-import { Painter } from '../draw/painter';
+import { filmOf } from '../draw/film';
 import { COLOURS, type Pen } from '../draw/pen';
-import { shotOf } from '../draw/shot';
 import type { Animation } from '../library';
 import { range } from '../math/scalar';
 import { frameCount, peakFrame, type Script } from '../motion/script';
@@ -76,13 +75,13 @@ export function contactSheet(animations: Animation[], { width, frames }: SheetOp
   animations.forEach((animation, block) => {
     writeSteps(pen, animation, block * blockHeight);
     for (const script of [animation.demonstration, animation.mistake]) {
-      const painter = new Painter(shotOf(script));
+      const film = filmOf(script);
       stills[block].forEach(([of, frame], index) => {
         const [x, y] = [
           TEXT.width + (index % columns) * width,
           block * blockHeight + Math.floor(index / columns) * height,
         ];
-        if (of === script) pen.drawImage(painter.paint(frame), x, y, width - 2, height - 2);
+        if (of === script) pen.drawImage(film(frame), x, y, width - 2, height - 2);
       });
     }
   });

@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { digestOf } from '@back-and-neck/content';
 import type { Animation } from '../library';
-import { roundedJson } from '../motion/performance';
+import { roundedJson } from '../math/rounded';
 
 /** Raise this when a change to the code changes the pictures. Every clip is then drawn again. */
 const RENDERER_VERSION = 1;

@@ -1,24 +1,31 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, statSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { Painter } from '../draw/painter';
-import { shotOf } from '../draw/shot';
+import { filmOf } from '../draw/film';
 import type { Animation } from '../library';
 import { frameCount, peakFrame, type Script } from '../motion/script';
 import { encode } from './encode';
 import { recordRendered, staleOutputs } from './freshness';
 
+export const MOST_CLIP_BYTES = 250_000;
+/** x264 rate factors, tried in turn until the clip is small enough. */
+const COMPRESSIONS = [24, 27, 30, 33];
 const THUMBNAIL_QUALITY = 82;
 
-function* framesOf(script: Script): Generator<Buffer> {
-  const painter = new Painter(shotOf(script));
-  for (let frame = 0; frame < frameCount(script); frame++) yield Buffer.from(painter.paint(frame).data());
+async function writeClip(script: Script, path: string): Promise<void> {
+  const film = filmOf(script);
+  function* frames(): Generator<Buffer> {
+    for (let frame = 0; frame < frameCount(script); frame++) yield Buffer.from(film(frame).data());
+  }
+  for (const compression of COMPRESSIONS) {
+    await encode(frames(), path, compression);
+    if (statSync(path).size <= MOST_CLIP_BYTES) return;
+  }
+  throw new Error(`${path} is over ${MOST_CLIP_BYTES} bytes. Make it shorter, or let less of it move.`);
 }
 
 function thumbnailOf(script: Script): Buffer {
   const still = { ...script, guides: script.guides.filter((guide) => guide !== 'ghost') };
-  return new Painter(shotOf(still))
-    .paint(peakFrame(script.moves[0]))
-    .toBuffer('image/jpeg', THUMBNAIL_QUALITY);
+  return filmOf(still)(peakFrame(script.moves[0])).toBuffer('image/jpeg', THUMBNAIL_QUALITY);
 }
 
 /** Draws whichever of an exercise's files are missing or out of date. */
@@ -32,7 +39,7 @@ export default async function render({
   for (const { kind, path } of staleOutputs(dir, animation)) {
     mkdirSync(dirname(path), { recursive: true });
     if (kind === 'thumbnail') writeFileSync(path, thumbnailOf(animation.demonstration));
-    else await encode(framesOf(animation[kind]), path);
+    else await writeClip(animation[kind], path);
   }
   recordRendered(dir, animation);
 }

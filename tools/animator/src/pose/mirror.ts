@@ -28,6 +28,6 @@ export function mirrorPose({ channels, limbs, keep, touching }: Pose): Pose {
 export function mirrorArrow(arrow: Arrow): Arrow {
   const offset = arrow.offset && sided(arrow.offset, -1);
   return 'follow' in arrow
-    ? { follow: otherSide(arrow.follow), offset }
+    ? { ...arrow, follow: otherSide(arrow.follow), offset }
     : { at: otherSide(arrow.at), push: sided(arrow.push, -1), offset };
 }

@@ -5,6 +5,7 @@ import { CHANNELS } from './pose';
 
 const number = z.number().optional();
 const seconds = z.number().min(0.1).max(20);
+const share = z.number().min(0).max(1);
 const landmark = z.enum(LANDMARKS);
 const angles = { bend: number, side: number, twist: number };
 const shoulder = z.strictObject({ up: number, back: number });
@@ -21,7 +22,7 @@ const patchSchema = z
     leftShoulder: shoulder,
     rightShoulder: shoulder,
     swell: z.strictObject({ belly: number, chest: number }),
-    work: z.number().min(0).max(1),
+    work: share,
     arms: armSchema,
     leftArm: armSchema,
     rightArm: armSchema,
@@ -60,7 +61,11 @@ const setting = {
 };
 
 const arrowSchema = z.union([
-  z.strictObject({ follow: landmark, offset: vectorSchema.optional() }),
+  z.strictObject({
+    follow: landmark,
+    span: z.tuple([share, share]).optional(),
+    offset: vectorSchema.optional(),
+  }),
   z.strictObject({ at: landmark, push: directionSchema, offset: vectorSchema.optional() }),
 ]);
 export type Arrow = z.infer<typeof arrowSchema>;
@@ -74,6 +79,7 @@ const repetition = {
   back: path.optional(),
   arrows: z.array(arrowSchema).default([]),
   glow: landmarks.default([]),
+  view: setting.view,
 };
 const repetitionSchema = z.strictObject(repetition);
 export type Repetition = z.infer<typeof repetitionSchema>;
@@ -103,7 +109,13 @@ export const poseFileSchema = z.strictObject({
   start: patchSchema.default({}),
   ...repetition,
   then: z.array(repetitionSchema).default([]),
-  loop: z.strictObject({ seconds, alternate: z.boolean().default(false) }).optional(),
+  loop: z
+    .strictObject({
+      seconds,
+      hold: z.number().min(0).max(30).default(0),
+      alternate: z.boolean().default(false),
+    })
+    .optional(),
   guides: guidesSchema.default([]),
   breathing: z.boolean().default(false),
   mistake: mistakeSchema,

@@ -33,7 +33,7 @@ function trunkProbes({ spine, girths, neck, head }: Skeleton): Probe[] {
     { name: 'neck', part: 'trunk', centre: neck[1].origin, radius: 0.044 },
     onHead('head', [0, 0.03, -0.022], 0.08),
     onHead('head', [0, 0.03, 0.014], 0.074),
-    onHead('head', [0, 0.122, -0.045], 0.04),
+    onHead('head', [0, 0.125, -0.032], 0.04),
     onHead('chin', [0, -0.055, 0.048], 0.034),
     onHead('nose', [0, -0.02, 0.09], 0.01),
   ];
