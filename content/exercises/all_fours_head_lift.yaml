@@ -9,9 +9,9 @@ holdSeconds: 3
 moveSeconds: 4
 durationSeconds: 60
 steps:
-  - Start on hands and knees, looking at the floor.
-  - Let your head nod down a little.
-  - Raise it until it is level with your back, and hold.
+  - Start on hands and knees, and let your head hang a little.
+  - Raise it until it is level with your back, looking at the floor.
+  - Hold, then lower it slowly.
 cue: Lift your head level, eyes down
 mistake: Leading with the chin and looking forward.
 fix: Keep your eyes on the floor and lift from the back of your head.

@@ -9,7 +9,7 @@ holdSeconds: 5
 moveSeconds: 4
 durationSeconds: 90
 steps:
-  - Sit tall and rest two fingers on one temple.
+  - Sit tall and rest your fingertips on one temple.
   - Press your head lightly into them, without letting it move.
   - Keep breathing, release, then change sides.
 cue: Press lightly, head still

@@ -13,8 +13,8 @@ steps:
   - Slide them up in a narrow V.
   - Slide them down again, with your neck long.
 cue: Slide up, neck long
-mistake: Shrugging and poking the chin.
-fix: Keep your head back and leave space under your ears.
+mistake: Shrugging the shoulders up to the ears.
+fix: Reach less high, and leave space under your ears.
 helps: Helps you reach up without straining your neck.
 goGently: []
 source: null # Model-drafted, and not checked against a source.

@@ -9,7 +9,7 @@ holdSeconds: null
 moveSeconds: 6
 durationSeconds: 90
 steps:
-  - Sit tall with your arms loose.
+  - Sit tall with your hands in your lap and your arms loose.
   - Circle your shoulders slowly up, back and down.
   - Let them rest for a moment at the bottom of each circle.
 cue: Up, back and down
