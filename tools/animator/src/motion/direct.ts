@@ -1,5 +1,5 @@
 import type { Dose } from '@back-and-neck/domain';
-import { clamp } from '../math/scalar';
+import { clamp, range } from '../math/scalar';
 import { mirrorArrow, mirrorPose, otherSide } from '../pose/mirror';
 import { patchPose, postureNamed } from '../pose/patch';
 import type { Pose } from '../pose/pose';
@@ -64,7 +64,8 @@ function demonstrate(scene: Scene): Pick<Script, 'keys' | 'moves'> {
     };
   };
   const sides = pace.alternate ? [false, true] : [false];
-  const moves = [file, ...file.then].flatMap((one) => sides.map((mirrored) => repeat(one, mirrored)));
+  const repetitions = range(file.loop?.times ?? 1).flatMap(() => [file, ...file.then]);
+  const moves = repetitions.flatMap((one) => sides.map((mirrored) => repeat(one, mirrored)));
   return { keys: timeline.keys, moves };
 }
 

@@ -114,6 +114,7 @@ export const poseFileSchema = z.strictObject({
       seconds,
       hold: z.number().min(0).max(30).default(0),
       alternate: z.boolean().default(false),
+      times: z.int().min(1).max(8).default(1),
     })
     .optional(),
   guides: guidesSchema.default([]),
