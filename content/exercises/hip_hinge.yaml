@@ -9,7 +9,7 @@ holdSeconds: null
 moveSeconds: 5
 durationSeconds: 60
 steps:
-  - Stand with your feet hip-width apart and your knees soft.
+  - Stand with your feet hip-width apart, knees soft and arms crossed.
   - Push your hips back and tip forward about halfway, with a long back.
   - Squeeze your buttocks to stand tall again.
 cue: Hips back, then stand tall

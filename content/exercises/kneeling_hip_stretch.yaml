@@ -9,7 +9,7 @@ holdSeconds: 10
 moveSeconds: 4
 durationSeconds: 75
 steps:
-  - Kneel on one knee beside a chair, with the other foot in front. Pad the knee if you like.
+  - Kneel on one knee and hold a chair, with the other foot in front. Pad the knee if you like.
   - Tuck your tailbone under and shift forward a little.
   - Feel a mild stretch at the front of the kneeling hip, then ease back.
 cue: Tuck your tailbone, shift forward

@@ -9,7 +9,7 @@ holdSeconds: null
 moveSeconds: 3
 durationSeconds: 75
 steps:
-  - Sit tall near the front of a firm chair.
+  - Sit tall near the front of a firm chair, and hold its sides.
   - Lift one knee a little, then put the foot down softly.
   - Change legs and find an easy rhythm.
 cue: Lift one knee, then the other

@@ -9,8 +9,8 @@ holdSeconds: 12
 moveSeconds: 5
 durationSeconds: 90
 steps:
-  - Stand side-on to a wall, a small step away from it.
-  - Lean on your forearm, with your body in one straight line.
+  - Stand side-on to a wall, an arm's length away, with your palm on it.
+  - Lean onto your forearm, with your body in one straight line.
   - Hold and keep breathing, then push back upright.
 cue: Lean in one straight line
 mistake: The hip sinks toward the wall.

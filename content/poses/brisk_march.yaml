@@ -1,5 +1,5 @@
 posture: standing
-view: { turn: 58, tilt: 6 }
+view: { turn: 68, tilt: 6 }
 loop: { seconds: 1.3333, alternate: true }
 start: { arms: marchMiddle, hips: { bend: 2 }, keep: { hips.y: [legs, reach, 0.82] } }
 end:

@@ -1,6 +1,6 @@
 posture: sitting
 chair: { z: -0.1 }
-view: { turn: 20, tilt: 6, frame: trunk }
+view: { turn: 20, tilt: 6, frame: upper }
 start: { upperBack: { bend: 8 }, head: { bend: -5 }, shoulders: { back: -8 } }
 end:
   upperBack: { bend: -12 }
@@ -14,6 +14,6 @@ arrows:
   - { at: chest, push: up, offset: [0, -0.04, 0] }
 mistake:
   region: lowBack
-  view: { turn: 75 }
+  view: { turn: 75, frame: trunk }
   guides: [spine]
   pose: { hips: { bend: 24 }, lowBack: { bend: -42 }, upperBack: { bend: 0 }, neck: { bend: 6 } }

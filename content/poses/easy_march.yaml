@@ -1,20 +1,27 @@
 posture: besideChair
-view: { turn: 42, tilt: 6 }
+view: { turn: 50, tilt: 6 }
 # Both steps are written out, as a mirrored one would take the hand off the chair.
-loop: { seconds: 1.2 }
+loop: { seconds: 1.1333 }
 start: { keep: { hips.y: [legs, reach, 0.825] } }
 end:
-  hips: { x: -0.025 }
-  leftLeg: marchLow
-  leftArm: { upper: [0.14, -1, -0.22], forearm: [0.08, -1, 0.02] }
+  hips: { x: 0.022 }
+  rightLeg: marchLow
+  leftArm: strollForward
   keep: { hips.y: [legs, reach, 0.828] }
 then:
   - end:
-      hips: { x: 0.022 }
-      rightLeg: marchLow
-      leftArm: { upper: [0.13, -1, 0.16], forearm: [0.03, -1, 0.55] }
+      hips: { x: -0.022 }
+      leftLeg: marchLow
+      leftArm: strollBack
       keep: { hips.y: [legs, reach, 0.828] }
 mistake:
   region: [neck, nape]
-  view: { turn: 58 }
-  pose: { upperBack: { bend: 20 }, neck: { bend: 32 }, head: { bend: 16 } }
+  view: { turn: 60 }
+  seconds: 0.7
+  pose: { upperBack: { bend: 22 }, neck: { bend: 32 }, head: { bend: 14 } }
+  then:
+    - { seconds: 0.55, pose: { hips: { x: 0 }, legs: standing, leftArm: hanging } }
+    - { seconds: 0.55, pose: { hips: { x: -0.022 }, legs: standing, leftLeg: marchLow, leftArm: strollBack } }
+    - { seconds: 0.55, pose: { hips: { x: 0 }, legs: standing, leftArm: hanging } }
+    - { seconds: 0.55, pose: {} }
+  arrows: [{ at: nose, push: down, offset: [0, -0.2, 0.08] }]

@@ -1,12 +1,12 @@
 posture: halfKneeling
-chair: { x: -0.52, z: 0.2, turn: 90 }
+chair: { x: -0.5, z: 0.42, turn: -90 }
 view: { turn: 78, tilt: 7 }
 guides: [spine]
 start:
   hips: { bend: 5 }
   lowBack: { bend: -7 }
-  leftArm: { use: onThigh, on: otherThigh, at: [0.05, -0.17, 0.103], elbow: [1, 0.5, 0], fingers: [-0.4, -1, -0.2] }
-  rightArm: { on: world, at: [0.32, 0.468, 0.14], elbow: [0.4, 0, -1], fingers: [0.2, -0.1, 1], palm: down, curl: 0.05 }
+  leftArm: { use: onHip, move: [-0.01, 0.02, 0.02], elbow: [1, 0.2, -0.25] }
+  rightArm: { on: world, at: [0.34, 0.89, 0.36], elbow: [0.3, -1, 0], fingers: [0.2, 0, 1], palm: down, curl: 0.45 }
   rightLeg: { move: [0, 0, 0.04] }
   keep: { hips.y: [leftKnee, y, 0.05] }
 via: [{ hips: { z: 0.02, bend: -10 }, lowBack: { bend: 9 } }]

@@ -1,6 +1,8 @@
 posture: sitting
 chair: { z: -0.11 }
-view: { turn: 55, tilt: 7 }
+view: { turn: 60, tilt: 7 }
+start:
+  arms: { on: world, at: [0.225, 0.51, 0.09], elbow: [0.5, 0, -1], fingers: [0.1, -1, 0.15], palm: in, curl: 0.45 }
 end: { leftLeg: { move: [0, 0.16, 0.02], toes: [0.1, -0.2, 1] } }
 arrows: [{ follow: leftKnee }]
 mistake:
@@ -8,9 +10,16 @@ mistake:
   view: { turn: 80 }
   guides: [spine]
   pose:
-    hips: { bend: -30 }
-    lowBack: { bend: 24 }
-    upperBack: { bend: 20 }
-    head: { forward: 14, bend: -8 }
-    arms: { move: [0, 0.03, 0] }
+    hips: { bstart:
+  arms: { on: world, at: [0.225, 0.51, 0.09], elbow: [0.5, 0, -1], fingers: [0.1, -1, 0.15], palm: in, curl: 0.45 }
+end: -30 }
+    lowBack: { bstart:
+  arms: { on: world, at: [0.225, 0.51, 0.09], elbow: [0.5, 0, -1], fingers: [0.1, -1, 0.15], palm: in, curl: 0.45 }
+end: 24 }
+    upperBack: { bstart:
+  arms: { on: world, at: [0.225, 0.51, 0.09], elbow: [0.5, 0, -1], fingers: [0.1, -1, 0.15], palm: in, curl: 0.45 }
+end: 20 }
+    head: { forward: 14, bstart:
+  arms: { on: world, at: [0.225, 0.51, 0.09], elbow: [0.5, 0, -1], fingers: [0.1, -1, 0.15], palm: in, curl: 0.45 }
+end: -8 }
     leftLeg: { move: [0, 0.09, 0] }

@@ -10,6 +10,7 @@ end: { hips: { y: 0.335 }, lowBack: { side: 0 }, upperBack: { side: 0 }, neck: {
 glow: leftWaist
 arrows: [{ follow: hips }]
 mistake:
-  region: [hips, leftWaist]
+  region: [leftHip, leftWaist]
+  arrows: [{ at: rightHip, push: down, offset: [0, 0.2, 0.16] }]
   pose: { hips: { y: 0.205 }, lowBack: { side: -20 }, upperBack: { side: -4 }, neck: { side: 12 } }
   via: [{ hips: { y: 0.3 }, lowBack: { side: -4 } }]

@@ -16,6 +16,6 @@ end:
 glow: leftWaist
 arrows: [{ follow: hips }]
 mistake:
-  region: hips
-  view: { turn: 72, tilt: 28 }
+  region: [leftHip, rightHip]
+  view: { tilt: 24 }
   pose: { hips: { x: -0.17, y: 0.185 }, lowBack: { side: -12 }, leftLeg: { knee: [1, -0.03, 1] }, rightLeg: { knee: [-1, 0, 1] } }

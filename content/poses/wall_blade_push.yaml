@@ -1,6 +1,6 @@
 posture: facingWall
 wall: { side: front, away: 0.62 }
-view: { turn: 152, tilt: 12, frame: upper }
+view: { turn: 156, tilt: 12, frame: upper }
 guides: [blades]
 start:
   hips: { z: 0.1, bend: 7 }
@@ -9,8 +9,8 @@ start:
   keep: { hips.z: [arms, reach, 0.524] }
 end: { hips: { bend: 2 }, upperBack: { bend: 6 }, head: { bend: -3 }, shoulders: { back: -20 } }
 arrows:
-  - { at: leftBlade, push: [1, 0, 0], offset: [0.03, -0.14, 0] }
-  - { at: rightBlade, push: [-1, 0, 0], offset: [-0.03, -0.14, 0] }
+  - { at: leftBlade, push: [1, 0, 0], offset: [0.04, -0.14, 0.02] }
+  - { at: rightBlade, push: [-1, 0, 0], offset: [0, -0.14, 0.02] }
 mistake:
   region: elbows
   view: { turn: 118 }
