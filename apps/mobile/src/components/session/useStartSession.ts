@@ -10,12 +10,14 @@ export function useStartSession(): (dayNumber: number) => void {
   const place = useResumablePlace(view);
   return (dayNumber) => {
     const day = view?.content.days[dayNumber - 1];
+    if (!view || !day) return;
+    const { content, plan, program } = view;
     const { session, offer } = usePlayer.getState();
     // A double tap opens one session.
-    if (!view || !day || session || offer) return;
-    const { content, plan, program } = view;
-    if (place?.log.dayNumber === dayNumber && place.stage === 'exercise') openPlace(content, place);
-    else openDay(content, day, easierOffer(content, day, plan.answers, program.logs));
+    if (!session && !offer) {
+      if (place?.log.dayNumber === dayNumber && place.stage === 'exercise') openPlace(content, place);
+      else openDay(content, day, easierOffer(content, day, plan.answers, program.logs));
+    }
     router.navigate('/session');
   };
 }
