@@ -13,7 +13,7 @@ steps:
   - Lift your hips until shoulder, hip and knee line up.
   - Hold and keep breathing, then lower slowly.
 cue: Lift your hips up and forward
-mistake: The hips stay low and folded back.
+mistake: The hips stay low, so the body bends in the middle.
 fix: Press your hips up and forward, into line with your shoulder and knee.
 helps: Builds the sides of your trunk with less weight to lift.
 goGently: []

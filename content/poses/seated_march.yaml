@@ -10,16 +10,8 @@ mistake:
   view: { turn: 80 }
   guides: [spine]
   pose:
-    hips: { bstart:
-  arms: { on: world, at: [0.225, 0.51, 0.09], elbow: [0.5, 0, -1], fingers: [0.1, -1, 0.15], palm: in, curl: 0.45 }
-end: -30 }
-    lowBack: { bstart:
-  arms: { on: world, at: [0.225, 0.51, 0.09], elbow: [0.5, 0, -1], fingers: [0.1, -1, 0.15], palm: in, curl: 0.45 }
-end: 24 }
-    upperBack: { bstart:
-  arms: { on: world, at: [0.225, 0.51, 0.09], elbow: [0.5, 0, -1], fingers: [0.1, -1, 0.15], palm: in, curl: 0.45 }
-end: 20 }
-    head: { forward: 14, bstart:
-  arms: { on: world, at: [0.225, 0.51, 0.09], elbow: [0.5, 0, -1], fingers: [0.1, -1, 0.15], palm: in, curl: 0.45 }
-end: -8 }
+    hips: { bend: -34 }
+    lowBack: { bend: 24 }
+    upperBack: { bend: 20 }
+    head: { forward: 14, bend: -8 }
     leftLeg: { move: [0, 0.09, 0] }

@@ -1,5 +1,5 @@
 posture: onForearm
-view: { turn: 72, tilt: 20 }
+view: { turn: 75, tilt: 18 }
 start:
   hips: { x: -0.08, side: -10 }
   lowBack: { side: -18 }
@@ -16,6 +16,7 @@ end:
 glow: leftWaist
 arrows: [{ follow: hips }]
 mistake:
-  region: [leftHip, rightHip]
-  view: { tilt: 24 }
-  pose: { hips: { x: -0.17, y: 0.185 }, lowBack: { side: -12 }, leftLeg: { knee: [1, -0.03, 1] }, rightLeg: { knee: [-1, 0, 1] } }
+  region: [leftHip, leftWaist]
+  arrows: [{ at: rightHip, push: down, offset: [0, 0.2, 0.18] }]
+  view: { tilt: 12 }
+  pose: { hips: { x: -0.1, y: 0.18 }, lowBack: { side: -20 }, leftLeg: { knee: [1, -0.03, 1] }, rightLeg: { knee: [-1, 0, 1] } }

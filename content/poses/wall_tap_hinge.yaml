@@ -11,7 +11,7 @@ end:
   arms: { at: [0.03, -0.22, 0.095] }
   keep: { hips.y: [legs, reach, 0.812] }
   touching: [buttocks]
-arrows: [{ follow: hips, offset: [0, -0.02, 0.5] }]
+arrows: [{ follow: hips, offset: [0, -0.06, 0.42] }]
 mistake:
   region: knees
   pose:
