@@ -4,7 +4,7 @@ end: { leftLeg: { at: [0.09, 0.095, -0.735], knee: [0, -1, 0.3], toes: [0, -0.62
 arrows: [{ follow: leftFoot, offset: [0, 0.24, -0.05] }]
 mistake:
   region: [hips, buttocks]
-  view: { turn: 172, tilt: 24 }
+  view: { turn: 20, tilt: 36 }
   guides: []
   arrows: [{ at: rightHip, push: in, offset: [-0.2, 0, 0] }]
   pose:

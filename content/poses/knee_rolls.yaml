@@ -18,6 +18,5 @@ mistake:
     rightShoulder: { back: -14 }
     leftLeg: { knee: [3, 1, 0] }
     rightLeg: { move: [-0.02, 0.02, 0], knee: [-2, 1, 0] }
-    leftArm: { move: [-0.02, 0, 0] }
-    rightArm: { move: [-0.05, 0, 0] }
+    rightArm: { upper: [1, -0.45, 0.2], forearm: [1, -0.3, 0.14] }
     keep: { lowBack.bend: [upperSpine, y, 0.12] }

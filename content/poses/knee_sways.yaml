@@ -1,4 +1,6 @@
 posture: kneesTogether
+start:
+  arms: { upper: [0.7, -0.1, 1], forearm: [0.6, -0.03, 1], fingers: [0.6, -0.09, 1] }
 end:
   hips: { twist: 6, y: 0.11 }
   lowBack: { twist: -6 }

@@ -15,7 +15,7 @@ postures:
     use: onBack
     view: { turn: -10, tilt: 34 }
     pose:
-      arms: { use: onFloorWide, move: [-0.04, 0, 0.06], elbow: [0, 0, -1] }
+      arms: { upper: [1, -0.085, 0.2], forearm: [1, -0.03, 0.14], fingers: [1, -0.08, 0.14], palm: down, curl: 0.05 }
       legs: { at: [0.055, 0.072, 0.46], knee: [-0.04, 1, 0] }
 
   # The knees stay down and the arms stay straight, wherever the hips go.

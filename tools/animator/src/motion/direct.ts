@@ -111,7 +111,14 @@ export function direct(file: PoseFile, dose: Dose, presets: Presets): Scripts {
   const { mat = posture.mat, chair = posture.chair, wall = posture.wall, guides, breathing, mistake } = file;
   const view = { ...posture.view, ...file.view };
   return {
-    demonstration: { ...demonstrate(scene), view, props: { mat, chair, wall }, guides, breathing },
+    demonstration: {
+      ...demonstrate(scene),
+      view,
+      props: { mat, chair, wall },
+      guides,
+      breathing,
+      thumbnail: file.thumbnail,
+    },
     mistake: {
       ...blunder(scene),
       view: { ...view, ...mistake.view },

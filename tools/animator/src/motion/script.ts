@@ -39,6 +39,8 @@ export interface Script {
   props: Props;
   guides: Guides;
   breathing: boolean;
+  /** The share of the first way out that the thumbnail shows, where its peak would say little. */
+  thumbnail?: number;
   fault?: Fault;
 }
 
@@ -53,4 +55,8 @@ export function moveAt(script: Script, frame: number): Move {
 /** The frame that best shows a move: early in its hold, or just before it turns back. */
 export function peakFrame({ arrives, leaves }: Move): number {
   return Math.min(arrives + FRAMES_PER_SECOND, leaves - FRAMES_PER_SECOND / 5);
+}
+
+export function thumbnailFrame({ thumbnail, moves: [move] }: Script): number {
+  return thumbnail === undefined ? peakFrame(move) : Math.round(move.arrives * thumbnail);
 }

@@ -2,7 +2,7 @@ import { mkdirSync, statSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { filmOf } from '../draw/film';
 import type { Animation } from '../library';
-import { frameCount, peakFrame, type Script } from '../motion/script';
+import { frameCount, thumbnailFrame, type Script } from '../motion/script';
 import { encode } from './encode';
 import { recordRendered, staleOutputs } from './freshness';
 
@@ -25,7 +25,7 @@ async function writeClip(script: Script, path: string): Promise<void> {
 
 function thumbnailOf(script: Script): Buffer {
   const still = { ...script, guides: script.guides.filter((guide) => guide !== 'ghost') };
-  return filmOf(still)(peakFrame(script.moves[0])).toBuffer('image/jpeg', THUMBNAIL_QUALITY);
+  return filmOf(still)(thumbnailFrame(script)).toBuffer('image/jpeg', THUMBNAIL_QUALITY);
 }
 
 /** Draws whichever of an exercise's files are missing or out of date. */

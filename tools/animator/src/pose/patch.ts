@@ -42,7 +42,7 @@ function patchLimb(limb: LimbPose, patch: LimbPatch, presets: Record<string, Lim
 }
 
 function channelIn(patch: PosePatch, channel: Channel): number | undefined {
-  if (channel === 'work') return patch.work;
+  if (channel === 'work' || channel === 'wrong') return patch[channel];
   const [group, field] = channel.split('.');
   const groups = patch as Record<string, Record<string, number> | undefined>;
   return groups[group]?.[field] ?? (group.endsWith('Shoulder') ? groups.shoulders?.[field] : undefined);

@@ -23,6 +23,7 @@ const patchSchema = z
     rightShoulder: shoulder,
     swell: z.strictObject({ belly: number, chest: number }),
     work: share,
+    wrong: share,
     arms: armSchema,
     leftArm: armSchema,
     rightArm: armSchema,
@@ -117,6 +118,7 @@ export const poseFileSchema = z.strictObject({
       times: z.int().min(1).max(8).default(1),
     })
     .optional(),
+  thumbnail: share.optional(),
   guides: guidesSchema.default([]),
   breathing: z.boolean().default(false),
   mistake: mistakeSchema,
