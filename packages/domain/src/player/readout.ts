@@ -40,7 +40,9 @@ export function describeBeat({ kind, side, rep }: Beat, { reps }: Pick<Exercise,
   if (kind === 'switch') return 'Switch sides';
   if (kind === 'rest') return 'Rest';
   return (
-    [side && SIDE_LABELS[side], rep && `${rep} of ${reps}`].filter(Boolean).join(' · ') || 'Nice and easy'
+    [side && SIDE_LABELS[side], rep && `${side ? '' : 'Rep '}${rep} of ${reps}`]
+      .filter(Boolean)
+      .join(' · ') || 'Nice and easy'
   );
 }
 

@@ -40,16 +40,17 @@ export function TimerPanel(): ReactElement {
     paused: session.paused,
   }));
   const { width, fontScale } = useWindowDimensions();
+  const narrow = width < NARROW_WIDTH;
 
   return (
     <GradientPanel className="flex-row flex-wrap items-center justify-center gap-gutter rounded-xl p-gutter shadow-raised">
-      <TimerRing size={width < NARROW_WIDTH ? 108 : 136} />
+      <TimerRing size={narrow ? 108 : 136} />
       <View style={{ flexBasis: WORDS_WIDTH * fontScale }} className="min-w-[8rem] shrink grow">
         <View aria-live="polite" className="gap-0.5">
           <AppText variant="title" color="white" heading={1}>
             {exercise.title}
           </AppText>
-          <AppText variant="title" color="sky">
+          <AppText variant={narrow ? 'label' : 'title'} color="sky">
             {paused ? 'Paused' : describeBeat(beat, exercise)}
           </AppText>
         </View>

@@ -1,0 +1,183 @@
+import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/axe';
+import { press } from './support/intake';
+import {
+  button,
+  choosePain,
+  heading,
+  LONGER_THAN_A_SESSION_MS,
+  openDayOne,
+  pressAgain,
+  rate,
+  startSession,
+} from './support/session';
+import { signInAs } from './support/sign-in';
+import { expect, test } from './support/test';
+
+const done = (page: Page) => page.getByText('Done', { exact: true });
+
+test('a reload, a back swipe and "Finish later" all resume at the same exercise', async ({
+  page,
+  server,
+  clock,
+}) => {
+  const { exercises, logs } = await openDayOne(page, server);
+  await startSession(page);
+  await button(page, 'Next').dblclick();
+  await press(page, 'Mute spoken cues');
+  const finishLater = () => press(page, 'Leave session').then(() => press(page, 'Finish later'));
+
+  for (const leave of [() => page.reload(), () => page.goBack(), finishLater]) {
+    await leave();
+    await expect(page.getByText(`Exercise 2 of ${exercises.length}`)).toBeVisible();
+    await startSession(page, 'Resume');
+    await expect(heading(page, exercises[1]!.title)).toBeVisible();
+    await expect(button(page, 'Unmute spoken cues')).toBeVisible();
+  }
+
+  await clock.advance(LONGER_THAN_A_SESSION_MS);
+  await expect.poll(logs).toMatchObject([{ finishedAt: expect.any(String) }]);
+  await page.reload();
+  await expect(done(page)).toBeVisible();
+  await press(page, 'Rate it');
+  await rate(page, 0);
+  await expect.poll(logs).toMatchObject([{ painAfter: 0 }]);
+  await expect(button(page, 'Rate it')).toBeHidden();
+});
+
+test('leaving the app pauses the timer, and setting the clock does not move it', async ({
+  page,
+  server,
+  clock,
+}) => {
+  const { exercises } = await openDayOne(page, server);
+  await startSession(page);
+  await clock.set('2027-03-01T15:00:00Z');
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect(page.getByText('Paused', { exact: true })).toBeVisible();
+  const timer = await page.getByRole('timer').innerText();
+  await clock.advance(20_000);
+  await expect(page.getByRole('timer')).toHaveText(timer);
+  await expect(heading(page, exercises[0]!.title)).toBeVisible();
+});
+
+test('a session that ends early keeps its presses and rating, and is remembered', async ({
+  page,
+  server,
+}) => {
+  const { content, exercises, logs } = await openDayOne(page, server);
+  await startSession(page);
+  for (let presses = 0; presses < 3; presses += 1) await pressAgain(page, 'It hurts');
+  await expect(page.getByText('book a consultation or see a doctor')).toBeVisible();
+  await press(page, 'Leave session');
+  await press(page, 'End session');
+  await rate(page, 5);
+  await expect.poll(logs).toMatchObject([{ finishedAt: null, painAfter: 5, painEvents: { length: 3 } }]);
+
+  await press(page, 'Start');
+  await expect(page.getByText('movements that hurt before')).toBeVisible();
+  await startSession(page, 'Use easier versions');
+  await expect(heading(page, content.exercises[exercises[0]!.easierVariantId!]!.title)).toBeVisible();
+});
+
+test('a 401 lets the session finish, and its log goes after the next sign-in', async ({
+  page,
+  server,
+  clock,
+}) => {
+  const { member, logs } = await openDayOne(page, server);
+  await startSession(page);
+  await page.route('**/session-logs/*', (route) =>
+    route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer ended' } }),
+  );
+  await Promise.all([page.waitForResponse((reply) => reply.status() === 401), press(page, 'Next')]);
+  await clock.advance(LONGER_THAN_A_SESSION_MS);
+  await rate(page, 2);
+  await expect(page.getByRole('button', { name: /^Sign in/ })).toBeVisible();
+  expect((await member.program()).logs).toEqual([]);
+
+  await page.unrouteAll();
+  await signInAs(page, 'member');
+  await expect(done(page)).toBeVisible();
+  await expect.poll(logs).toMatchObject([{ painAfter: 2 }]);
+});
+
+test('a session started before the trial ends finishes and counts', async ({ page, server, clock }) => {
+  const { logs } = await openDayOne(page, server);
+  await clock.set('2027-03-08T08:55:00Z');
+  await page.reload();
+  await startSession(page);
+  await clock.advance(LONGER_THAN_A_SESSION_MS);
+  await rate(page, 2);
+  await expect.poll(logs).toMatchObject([{ dayNumber: 8, finishedAt: expect.any(String) }]);
+});
+
+test('a full disk with no connection says so, and never "saved"', async ({
+  page,
+  context,
+  server,
+  clock,
+}) => {
+  const { logs } = await openDayOne(page, server);
+  await context.setOffline(true);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await startSession(page);
+  await clock.advance(LONGER_THAN_A_SESSION_MS);
+  await choosePain(page, 4);
+  await press(page, 'Save');
+  await expect(page.getByRole('alert').getByText('Your session is not saved yet')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Leave for now');
+  await expect(button(page, 'Try again')).toBeVisible();
+  await expect(done(page)).toBeHidden();
+
+  await context.setOffline(false);
+  await expect.poll(logs).toMatchObject([{ painAfter: 4 }]);
+  await expect(done(page)).toBeVisible();
+  await expect(page.getByText('not saved yet')).toBeHidden();
+});
+
+test('a slow, older reply does not take a sent session off the screen', async ({ page, server, clock }) => {
+  const { member, logs } = await openDayOne(page, server);
+  const older = await member.program();
+  const held: (() => Promise<void>)[] = [];
+  await page.route('**/program', (route) => void held.push(() => route.fulfill({ json: older })), {
+    times: 1,
+  });
+  await page.reload();
+  await startSession(page);
+  await clock.advance(LONGER_THAN_A_SESSION_MS);
+  await rate(page, 1);
+  await expect.poll(logs).toMatchObject([{ painAfter: 1 }]);
+  await expect(page.getByText('waiting to sync')).toBeHidden();
+
+  await held[0]!();
+  await page.route('**/program', (route) => route.abort());
+  await page.reload();
+  await expect(done(page)).toBeVisible();
+});
+
+test('with no clip the player shows the steps, and the mistake ends by itself', async ({
+  page,
+  context,
+  server,
+  clock,
+}) => {
+  await context.route('**/media/*', (route) => route.abort());
+  const exercise = (await openDayOne(page, server)).exercises[0]!;
+  await startSession(page);
+  await expect(page.getByText(exercise.steps[0]!)).toBeVisible();
+  await expect(page.getByRole('timer')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Common mistake');
+  await expect(page.getByText('This clip is not on your phone yet')).toBeVisible();
+  await clock.advance(10_000);
+  await expect(heading(page, exercise.title)).toBeVisible();
+});
