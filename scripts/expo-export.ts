@@ -1,8 +1,13 @@
-import { execSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { resolve } from 'node:path';
+
+// Not through npx, which looks elsewhere during a global install.
+const EXPO = createRequire(resolve('apps/mobile/package.json')).resolve('expo/bin/cli');
 
 /** Exports the app to a folder under apps/mobile, with no call to Expo's services. */
 export function expoExport(args: string): void {
-  execSync(`npx expo export ${args}`, {
+  execFileSync(process.execPath, [EXPO, 'export', ...args.trim().split(' ')], {
     cwd: 'apps/mobile',
     // Progress goes to stderr, since npm pack's own output is read by programs.
     stdio: ['ignore', 2, 2],
