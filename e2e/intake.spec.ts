@@ -56,7 +56,11 @@ test('an intake with one trigger takes 13 taps', async ({ page, server }) => {
   expect(await page.evaluate(() => sessionStorage.taps)).toBe('13');
 });
 
-test('nothing is preselected, and Back and a restart keep the answers', async ({ page, server }) => {
+test('nothing is preselected, and Back and a restart keep the answers for three days', async ({
+  page,
+  server,
+  clock,
+}) => {
   const next = page.getByRole('button', { name: 'Next' });
   await openAppAs(page, await signInByApi(server));
   await expect(next).toBeDisabled();
@@ -79,6 +83,11 @@ test('nothing is preselected, and Back and a restart keep the answers', async ({
   await expect(page.getByRole('radio', { name: 'Under 6 weeks' })).toBeChecked();
   await press(page, 'Back');
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '1 out of 10');
+
+  await clock.set('2027-03-05T09:00:00Z');
+  await page.reload();
+  await expect(page.getByText('Step 1 of 6')).toBeVisible();
+  await expect(next).toBeDisabled();
 });
 
 test('answers sent with no connection become a plan when it returns', async ({ page, context, server }) => {

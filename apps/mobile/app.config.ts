@@ -35,7 +35,7 @@ const appConfig: ExpoConfig = {
   },
   web: { output: 'single', lang: 'en', favicon: './assets/icon.png', themeColor: palette.navy },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: palette.navy }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification.png', color: palette.navy }],

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { someAnswers } from '../../test/builders';
 import { intakeRequestSchema } from '../api/program';
-import { INTAKE_STEPS, isAnswered, moveAfter, NO_ANSWERS, stepThatStopped } from './draft';
+import { INTAKE_STEPS, isAnswered, isDraftStale, moveAfter, NO_ANSWERS, stepThatStopped } from './draft';
 import { stopAdviceFor } from './screening';
 
 describe('an intake under way', () => {
@@ -34,6 +34,11 @@ describe('an intake under way', () => {
   it('returns from Stop to the question that caused it', () => {
     expect(stepThatStopped(someAnswers({ intensity: 10 }))).toBe('intensity');
     expect(stepThatStopped(someAnswers({ redFlags: [false, false, false, true] }))).toBe('redFlags');
+  });
+
+  it('is kept for three days', () => {
+    expect(isDraftStale('2027-03-01T09:00:00.000Z', new Date('2027-03-04T09:00:00Z'))).toBe(false);
+    expect(isDraftStale('2027-03-01T09:00:00.000Z', new Date('2027-03-04T09:00:01Z'))).toBe(true);
   });
 
   it('ends only with answers that the server takes, and with the outcome that it will give', () => {

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Instant } from '../calendar';
 import { intakeAnswersSchema, RED_FLAGS, type IntakeAnswers } from './answers';
 import { stopAdviceFor } from './screening';
 
@@ -51,6 +52,13 @@ export function moveAfter(partial: PartialAnswers, step: IntakeStep): IntakeMove
   const answers = intakeAnswersSchema.parse(partial);
   if (stopAdviceFor(answers)) return { to: 'stop', answers };
   return next ? { to: 'step', step: next } : { to: 'plan', answers };
+}
+
+const DRAFT_LIFE_MS = 3 * 24 * 60 * 60 * 1000;
+
+/** Symptoms change, so answers that were left for days are asked again. */
+export function isDraftStale(changedAt: Instant, now: Date): boolean {
+  return now.getTime() - Date.parse(changedAt) > DRAFT_LIFE_MS;
 }
 
 /** The question to go back to from Stop: the one whose answer caused it. */

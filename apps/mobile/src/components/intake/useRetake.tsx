@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui';
-import { discardDraft, useIntakeDraft } from '@/lib/intake/draft';
+import { discardSpentDraft } from '@/lib/intake/draft';
 import { useProgram } from '@/lib/query/useProgram';
 
 /** Call `askToRetake` from a button, and render `retakeSheet` beside it. */
@@ -11,8 +11,7 @@ export function useRetake(): { askToRetake: () => void; retakeSheet: ReactElemen
 
   function openIntake(): void {
     setAsking(false);
-    // An unfinished draft carries on. One that reached its end must not preselect anything.
-    if (['stopped', 'accepted'].includes(useIntakeDraft.getState().stage)) discardDraft();
+    discardSpentDraft();
     router.navigate('/intake');
   }
 

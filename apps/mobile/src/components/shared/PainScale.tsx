@@ -13,7 +13,7 @@ interface PainScaleProps {
   onChange: (value: number) => void;
 }
 
-const THUMB_SIZE = 28;
+const KNOB_WIDTH = 28;
 const KEY_STEPS: Record<string, number> = {
   ArrowLeft: -1,
   ArrowDown: -1,
@@ -30,7 +30,7 @@ export function PainScale({ value, onChange }: PainScaleProps): ReactElement {
   // In a browser the slider has no keyboard support of its own, and takes its sizes from other props.
   const inBrowser = {
     trackHeight: 8,
-    thumbStyle: { transform: [{ scale: THUMB_SIZE / 20 }] },
+    thumbStyle: { transform: [{ scale: KNOB_WIDTH / 20 }] },
     tabIndex: 0,
     onKeyDown: (event: KeyboardEvent): void => {
       const step = KEY_STEPS[event.key];
@@ -65,7 +65,7 @@ export function PainScale({ value, onChange }: PainScaleProps): ReactElement {
             maximumValue={WORST_PAIN}
             step={1}
             tapToSeek
-            thumbSize={THUMB_SIZE}
+            thumbSize={KNOB_WIDTH}
             value={value ?? 0}
             onValueChange={onChange}
             onSlidingComplete={onChange}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
@@ -33,6 +33,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const [heroScrolled, setHeroScrolled] = useState(false);
   return (
     <View role="main" className={`flex-1 ${white ? 'bg-white' : 'bg-page'}`}>
       {!hero && <View style={{ height: top }} className="bg-white" />}
@@ -46,13 +47,15 @@ export function Screen({
         </View>
       )}
       {scrolls ? (
-        <ScrollArea page={page}>
+        <ScrollArea page={page} onScrolled={hero ? setHeroScrolled : undefined}>
           {hero}
           <View className="grow gap-3 p-gutter">{children}</View>
         </ScrollArea>
       ) : (
         <View className="flex-1">{children}</View>
       )}
+      {/* Keeps what scrolls from running into the status bar. */}
+      {heroScrolled && <View style={{ height: top }} className="absolute inset-x-0 top-0 bg-navy" />}
       {footer && (
         <View style={{ paddingBottom: bottom }} className="border-t border-line/60 bg-white">
           <View className="gap-2 p-gutter">{footer}</View>

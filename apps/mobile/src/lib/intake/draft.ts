@@ -1,4 +1,11 @@
-import { INTAKE_STEPS, NO_ANSWERS, partialAnswersSchema, type PartialAnswers } from '@back-and-neck/domain';
+import {
+  instantSchema,
+  INTAKE_STEPS,
+  isDraftStale,
+  NO_ANSWERS,
+  partialAnswersSchema,
+  type PartialAnswers,
+} from '@back-and-neck/domain';
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
 import { create } from 'zustand';
@@ -6,28 +13,25 @@ import { currentUserId, onSignIn, onSignOut } from '@/lib/auth/account';
 import { readRecord, userKey, writeRecord } from '@/lib/storage/records';
 
 const draftSchema = z.object({
-  /** Names these very answers, so that sending them twice makes one intake. */
-  id: z.uuid(),
+  /** Names these very answers, so that sending them twice makes one intake. Empty before the first. */
+  id: z.string(),
+  changedAt: instantSchema.nullable(),
   stage: z.enum(['asking', 'stopped', 'submitted', 'accepted']),
   step: z.enum(INTAKE_STEPS),
   answers: partialAnswersSchema,
 });
-export type IntakeDraft = z.infer<typeof draftSchema>;
+type IntakeDraft = z.infer<typeof draftSchema>;
 
-const draftRecord = (userId: string): string => userKey(userId, 'intake/draft');
-const blankDraft = (): IntakeDraft => ({
-  id: randomUUID(),
-  stage: 'asking',
-  step: 'location',
-  answers: NO_ANSWERS,
-});
-
-export const useIntakeDraft = create<IntakeDraft>(() => ({
+const BLANK_DRAFT: IntakeDraft = {
   id: '',
+  changedAt: null,
   stage: 'asking',
   step: 'location',
   answers: NO_ANSWERS,
-}));
+};
+const draftRecord = (userId: string): string => userKey(userId, 'intake/draft');
+
+export const useIntakeDraft = create<IntakeDraft>(() => BLANK_DRAFT);
 
 export function changeDraft(changes: Partial<IntakeDraft>): void {
   useIntakeDraft.setState(changes);
@@ -38,17 +42,30 @@ export function changeDraft(changes: Partial<IntakeDraft>): void {
 export function giveAnswer(answer: Partial<PartialAnswers>): void {
   changeDraft({
     id: randomUUID(),
+    changedAt: new Date().toISOString(),
     stage: 'asking',
     answers: { ...useIntakeDraft.getState().answers, ...answer },
   });
 }
 
 export function discardDraft(): void {
-  changeDraft(blankDraft());
+  changeDraft(BLANK_DRAFT);
+}
+
+/** A submitted draft waits for the server however long that takes. */
+function isSpent({ stage, changedAt }: IntakeDraft): boolean {
+  if (stage === 'accepted') return true;
+  return stage !== 'submitted' && changedAt !== null && isDraftStale(changedAt, new Date());
+}
+
+/** Before a retake: an unfinished draft carries on, and any other must not preselect anything. */
+export function discardSpentDraft(): void {
+  const draft = useIntakeDraft.getState();
+  if (draft.stage === 'stopped' || isSpent(draft)) discardDraft();
 }
 
 onSignIn(async (userId) => {
   const stored = await readRecord(draftRecord(userId), draftSchema);
-  useIntakeDraft.setState(stored && stored.stage !== 'accepted' ? stored : blankDraft());
+  useIntakeDraft.setState(stored && !isSpent(stored) ? stored : BLANK_DRAFT);
 });
-onSignOut(() => useIntakeDraft.setState(blankDraft()));
+onSignOut(() => useIntakeDraft.setState(BLANK_DRAFT));
