@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { openAppAs, type Account } from './support/accounts';
 import { expectAccessible } from './support/axe';
-import { bookedConsultation, button, MORNING, SLOT_START, words } from './support/consult';
+import { button, consultationStartingNow, words } from './support/consult';
 import { allowDevices, devicesInUse, sampleIncoming, watchPeers } from './support/media';
 import { onlyOnLoopback } from './support/namespace';
 import { expect, test } from './support/test';
@@ -29,7 +29,6 @@ async function expectIncoming(page: Page, expected: { sees: boolean; hears: bool
 
 onlyOnLoopback('two browsers hold a real call, in a network namespace', import.meta.url, () => {
   test.describe.configure({ timeout: 240_000 });
-  test.beforeEach(({ clock }) => clock.set(MORNING));
 
   test('each sees and hears the other, mute and camera take effect, and hanging up releases the devices', async ({
     page,
@@ -37,8 +36,7 @@ onlyOnLoopback('two browsers hold a real call, in a network namespace', import.m
     server,
     clock,
   }) => {
-    const { member, physio } = await bookedConsultation(server);
-    await clock.set(SLOT_START);
+    const { member, physio } = await consultationStartingNow(server, clock);
     const physioPage = await otherPhone();
     await joinCall(page, member);
     await expect(words(page, 'Waiting for them to join')).toBeVisible();
@@ -77,8 +75,7 @@ onlyOnLoopback('two browsers hold a real call, in a network namespace', import.m
     server,
     clock,
   }) => {
-    const { member, physio } = await bookedConsultation(server);
-    await clock.set(SLOT_START);
+    const { member, physio } = await consultationStartingNow(server, clock);
     const physioPage = await otherPhone();
     await joinCall(physioPage, physio, ['microphone']);
     await expect(words(physioPage, 'Audio only')).toBeVisible();

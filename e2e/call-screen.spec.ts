@@ -1,7 +1,7 @@
 import type { Consultations } from '@back-and-neck/domain';
 import { openAppAs } from './support/accounts';
 import { expectAccessible } from './support/axe';
-import { bookedConsultation, button, MORNING, SLOT_START, words } from './support/consult';
+import { bookedConsultation, button, consultationStartingNow, MORNING, words } from './support/consult';
 import { allowDevices, devicesInUse } from './support/media';
 import { expect, test } from './support/test';
 
@@ -12,8 +12,7 @@ test.beforeEach(async ({ page, clock }) => {
 });
 
 test('the local version connects without media, and says so', async ({ page, server, clock }) => {
-  const { member } = await bookedConsultation(server);
-  await clock.set(SLOT_START);
+  const { member } = await consultationStartingNow(server, clock);
   await allowDevices(page);
   await openAppAs(page, member, '/consult');
   await button(page, 'Join').click();
@@ -39,8 +38,7 @@ test('a denied microphone gives instructions, and a denied camera goes audio-onl
   server,
   clock,
 }) => {
-  const { member, booking } = await bookedConsultation(server);
-  await clock.set(SLOT_START);
+  const { member, booking } = await consultationStartingNow(server, clock);
   await allowDevices(page, []);
   await openAppAs(page, member, `/call/${booking.roomId}`);
   await expect(words(page, 'The call needs your microphone')).toBeVisible();

@@ -29,3 +29,14 @@ export async function bookedConsultation(server: TestServer) {
   });
   return { physio, member, booking };
 }
+
+/** Books the slot in the morning, and moves the clocks on to its start. */
+export async function consultationStartingNow(
+  server: TestServer,
+  clock: { set(instant: string): Promise<void> },
+) {
+  await clock.set(MORNING);
+  const consultation = await bookedConsultation(server);
+  await clock.set(SLOT_START);
+  return consultation;
+}

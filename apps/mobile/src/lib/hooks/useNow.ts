@@ -6,8 +6,18 @@ const TICK_MS = 5_000;
 export function useNow(): Date {
   const [now, setNow] = useState(() => new Date());
   useEffect(() => {
-    const timer = setTimeout(() => setNow(new Date()), TICK_MS - (now.getTime() % TICK_MS));
+    let timer: ReturnType<typeof setTimeout>;
+    function awaitTick(): void {
+      timer = setTimeout(
+        () => {
+          setNow(new Date());
+          awaitTick();
+        },
+        TICK_MS - (Date.now() % TICK_MS),
+      );
+    }
+    awaitTick();
     return () => clearTimeout(timer);
-  }, [now]);
+  }, []);
   return now;
 }
