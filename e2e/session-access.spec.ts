@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/axe';
 import { press } from './support/intake';
-import { button, choosePain, openDayOne, pressAgain, startSession } from './support/session';
+import { button, choosePain, openDayOne, pressAgain, enterPlayer } from './support/session';
 import { expect, test } from './support/test';
 
 const SCREENS = [
@@ -25,7 +25,7 @@ for (const { textSize, ...viewport } of SCREENS) {
     await page.setViewportSize(viewport);
     await openDayOne(page, server);
     await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize);
-    await startSession(page);
+    await enterPlayer(page);
     await expectUsable(page, 'It hurts', 'Next');
     await page.clock.fastForward(15_000);
     await expectUsable(page, 'It hurts', 'Next');
@@ -37,7 +37,7 @@ for (const { textSize, ...viewport } of SCREENS) {
     await expectUsable(page);
     await press(page, 'Finish later');
     await expectUsable(page);
-    await startSession(page, 'Resume');
+    await enterPlayer(page, 'Resume');
     await press(page, 'Leave session');
     await press(page, 'End session');
     await expectUsable(page, 'Save');

@@ -9,7 +9,7 @@ import {
   openDayOne,
   pressAgain,
   rate,
-  startSession,
+  enterPlayer,
 } from './support/session';
 import { signInAs } from './support/sign-in';
 import { expect, test } from './support/test';
@@ -22,7 +22,7 @@ test('a reload, a back swipe and "Finish later" all resume at the same exercise'
   clock,
 }) => {
   const { exercises, logs } = await openDayOne(page, server);
-  await startSession(page);
+  await enterPlayer(page);
   await button(page, 'Next').dblclick();
   await press(page, 'Mute spoken cues');
   const finishLater = () => press(page, 'Leave session').then(() => press(page, 'Finish later'));
@@ -30,7 +30,7 @@ test('a reload, a back swipe and "Finish later" all resume at the same exercise'
   for (const leave of [() => page.reload(), () => page.goBack(), finishLater]) {
     await leave();
     await expect(page.getByText(`Exercise 2 of ${exercises.length}`)).toBeVisible();
-    await startSession(page, 'Resume');
+    await enterPlayer(page, 'Resume');
     await expect(heading(page, exercises[1]!.title)).toBeVisible();
     await expect(button(page, 'Unmute spoken cues')).toBeVisible();
   }
@@ -51,7 +51,7 @@ test('leaving the app pauses the timer, and setting the clock does not move it',
   clock,
 }) => {
   const { exercises } = await openDayOne(page, server);
-  await startSession(page);
+  await enterPlayer(page);
   await clock.set('2027-03-01T15:00:00Z');
   await page.evaluate(() => {
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
@@ -69,7 +69,7 @@ test('a session that ends early keeps its presses and rating, and is remembered'
   server,
 }) => {
   const { content, exercises, logs } = await openDayOne(page, server);
-  await startSession(page);
+  await enterPlayer(page);
   for (let presses = 0; presses < 3; presses += 1) await pressAgain(page, 'It hurts');
   await expect(page.getByText('book a consultation or see a doctor')).toBeVisible();
   await press(page, 'Leave session');
@@ -79,7 +79,7 @@ test('a session that ends early keeps its presses and rating, and is remembered'
 
   await press(page, 'Start');
   await expect(page.getByText('movements that hurt before')).toBeVisible();
-  await startSession(page, 'Use easier versions');
+  await enterPlayer(page, 'Use easier versions');
   await expect(heading(page, content.exercises[exercises[0]!.easierVariantId!]!.title)).toBeVisible();
 });
 
@@ -89,7 +89,7 @@ test('a 401 lets the session finish, and its log goes after the next sign-in', a
   clock,
 }) => {
   const { member, logs } = await openDayOne(page, server);
-  await startSession(page);
+  await enterPlayer(page);
   await page.route('**/session-logs/*', (route) =>
     route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer ended' } }),
   );
@@ -109,7 +109,7 @@ test('a session started before the trial ends finishes and counts', async ({ pag
   const { logs } = await openDayOne(page, server);
   await clock.set('2027-03-08T08:55:00Z');
   await page.reload();
-  await startSession(page);
+  await enterPlayer(page);
   await clock.advance(LONGER_THAN_A_SESSION_MS);
   await rate(page, 2);
   await expect.poll(logs).toMatchObject([{ dayNumber: 8, finishedAt: expect.any(String) }]);
@@ -128,7 +128,7 @@ test('a full disk with no connection says so, and never "saved"', async ({
       throw new DOMException('Full', 'QuotaExceededError');
     };
   });
-  await startSession(page);
+  await enterPlayer(page);
   await clock.advance(LONGER_THAN_A_SESSION_MS);
   await choosePain(page, 4);
   await press(page, 'Save');
@@ -152,7 +152,7 @@ test('a slow, older reply does not take a sent session off the screen', async ({
     times: 1,
   });
   await page.reload();
-  await startSession(page);
+  await enterPlayer(page);
   await clock.advance(LONGER_THAN_A_SESSION_MS);
   await rate(page, 1);
   await expect.poll(logs).toMatchObject([{ painAfter: 1 }]);
@@ -172,7 +172,7 @@ test('with no clip the player shows the steps, and the mistake ends by itself', 
 }) => {
   await context.route('**/media/*', (route) => route.abort());
   const exercise = (await openDayOne(page, server)).exercises[0]!;
-  await startSession(page);
+  await enterPlayer(page);
   await expect(page.getByText(exercise.steps[0]!)).toBeVisible();
   await expect(page.getByRole('timer')).toBeVisible();
   await expectAccessible(page);

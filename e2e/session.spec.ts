@@ -8,7 +8,7 @@ import {
   openDayOne,
   pressAgain,
   rate,
-  startSession,
+  enterPlayer,
 } from './support/session';
 import { expect, test } from './support/test';
 
@@ -17,7 +17,7 @@ test('acceptance check 4: "It hurts" swaps the exercise', async ({ page, server 
   const index = exercises.findIndex(({ easierVariantId }) => easierVariantId);
   const exercise = exercises[index]!;
   const easier = content.exercises[exercise.easierVariantId!]!;
-  await startSession(page);
+  await enterPlayer(page);
   for (let skipped = 0; skipped < index; skipped += 1) await pressAgain(page, 'Next');
   await expectPlaying(page, exercise.videoKey);
 
@@ -32,7 +32,7 @@ test('acceptance check 4: "It hurts" swaps the exercise', async ({ page, server 
 
 test('acceptance check 5: Mistake clip plays', async ({ page, server }) => {
   const exercise = (await openDayOne(page, server)).exercises[0]!;
-  await startSession(page);
+  await enterPlayer(page);
 
   await press(page, 'Common mistake');
 
@@ -46,7 +46,7 @@ test('acceptance check 5: Mistake clip plays', async ({ page, server }) => {
 
 test('acceptance check 6: Finishing a session records it', async ({ page, server }) => {
   const { exercises, logs } = await openDayOne(page, server);
-  await startSession(page);
+  await enterPlayer(page);
   for (const { title } of exercises) {
     await expect(heading(page, title)).toBeVisible();
     await pressAgain(page, 'Next');
@@ -69,7 +69,7 @@ test('acceptance check 11: Offline session syncs', async ({ page, context, serve
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await context.setOffline(true);
 
-  await startSession(page);
+  await enterPlayer(page);
   await expectPlaying(page, exercises[0]!.videoKey);
   await clock.advance(LONGER_THAN_A_SESSION_MS);
   await rate(page, 3);
@@ -93,7 +93,7 @@ test('a session needs no touch from Start to the rating, and says each exercise'
   await page.exposeFunction('hear', (words: string) => heard.push(words));
   await page.addInitScript('speechSynthesis.speak = ({ text }) => hear(text)');
   const { content, exercises, logs } = await openDayOne(page, server);
-  await startSession(page);
+  await enterPlayer(page);
 
   while (!(await heading(page, 'How is your pain now?').isVisible())) await page.clock.fastForward(3000);
 

@@ -27,7 +27,7 @@ export async function openDayOne(page: Page, server: TestServer) {
   };
 }
 
-export async function startSession(page: Page, buttonName = 'Start') {
+export async function enterPlayer(page: Page, buttonName = 'Start') {
   await press(page, buttonName);
   await expect(button(page, 'It hurts')).toBeVisible();
 }

@@ -4,7 +4,7 @@ import { playSession } from '../../test/player';
 import { planStanding } from '../plan/standing';
 import { suggestsHelp } from './machine';
 import { currentBeat, msUntilChange, secondsLeft } from './readout';
-import { beginSession, resumeSession, sessionPlaceSchema } from './state';
+import { beginSession, continueFromPlace, sessionPlaceSchema } from './state';
 
 const EXERCISES = [
   someExercise('a', { easierVariantId: 'b' }),
@@ -135,7 +135,7 @@ describe('the log', () => {
     const player = play('c', 'a');
     player.act('tick', 70_000);
     const place = sessionPlaceSchema.parse(JSON.parse(JSON.stringify(player.act('hurt'))));
-    expect(resumeSession(place, player.context())).toMatchObject({
+    expect(continueFromPlace(place, player.context())).toMatchObject({
       index: 1,
       exerciseIds: ['c', 'b'],
       activeMs: 71_000,

@@ -54,7 +54,7 @@ export function isTiming(state: PlayerState): boolean {
 }
 
 /** The member is wherever they were, so they get the long count. */
-export function resumeSession(place: SessionPlace, context: PlayerContext): PlayerState {
+export function continueFromPlace(place: SessionPlace, context: PlayerContext): PlayerState {
   return {
     ...place,
     beats: exerciseBeats(exerciseAt(place, context.library), GET_READY_SECONDS.newPosition),
@@ -88,5 +88,5 @@ export function beginSession(
     swappedExerciseIds: [...new Set(day.exerciseIds.filter((id, index) => id !== exerciseIds[index]))],
     painEvents: [],
   };
-  return resumeSession({ log, exerciseIds, index: 0, stage: 'exercise' }, context);
+  return continueFromPlace({ log, exerciseIds, index: 0, stage: 'exercise' }, context);
 }

@@ -1,6 +1,6 @@
 import {
   beginSession,
-  resumeSession,
+  continueFromPlace,
   stepPlayer,
   type EasierOffer,
   type ExerciseLibrary,
@@ -50,7 +50,7 @@ export function openPlace({ exercises }: PlanContent, place: SessionPlace): void
   usePlayer.setState({
     library: exercises,
     offer: null,
-    session: resumeSession(place, contextNow(exercises)),
+    session: continueFromPlace(place, contextNow(exercises)),
   });
 }
 
