@@ -11,7 +11,7 @@ durationSeconds: 90
 steps:
   - Sit tall and put a palm on your forehead.
   - Press your head into it for one slow breath, at a third of your strength. Nothing moves.
-  - Do the same at the back of your head and on each side, and keep going round.
+  - Do the same at the back of your head and on each side, then go round once more.
 cue: "Press lightly: front, back, each side"
 mistake: Pushing so hard that the head moves.
 fix: Press more lightly, so that your hand and head stay still.

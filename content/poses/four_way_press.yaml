@@ -1,23 +1,38 @@
 posture: sitting
-view: { turn: 40, tilt: 5, frame: upper }
+view: { turn: 72, tilt: 5, frame: head }
+loop: { seconds: 4, hold: 5 }
 via: [{ rightArm: handRising }]
 end: { rightArm: palmOnForehead }
 glow: throat
-arrows: [{ at: forehead, push: forward }]
+# Two arrows meet, since the hand matches the head and nothing moves.
+arrows:
+  - { at: crown, push: forward, offset: [0, 0.05, 0.09] }
+  - { at: crown, push: back, offset: [0, 0.05, 0.19] }
 then:
-  - via: [{ leftArm: handRising }, { leftArm: handPassingEar }]
-    end: { leftArm: palmBehindHead }
+  - view: { turn: 125 }
+    via: [{ rightArm: handRising }, { rightArm: handPassingEar }]
+    end: { rightArm: palmBehindHead }
     glow: nape
-    arrows: [{ at: backOfHead, push: back }]
-  - via: [{ leftArm: handRising }]
+    arrows:
+      - { at: crown, push: back, offset: [0, 0.02, -0.14] }
+      - { at: crown, push: forward, offset: [0, 0.02, -0.255] }
+  - view: { turn: 0 }
+    via: [{ leftArm: handRising }]
     end: { leftArm: palmBesideHead }
     glow: leftNeckSide
-    arrows: [{ at: leftTemple, push: [1, 0, 0] }]
-  - via: [{ rightArm: handRising }]
+    arrows:
+      - { at: crown, push: [1, 0, 0], offset: [0.13, 0.04, 0] }
+      - { at: crown, push: [-1, 0, 0], offset: [0.225, 0.04, 0] }
+  - view: { turn: 0 }
+    via: [{ rightArm: handRising }]
     end: { rightArm: palmBesideHead }
     glow: rightNeckSide
-    arrows: [{ at: rightTemple, push: [-1, 0, 0] }]
+    arrows:
+      - { at: crown, push: [-1, 0, 0], offset: [-0.13, 0.04, 0] }
+      - { at: crown, push: [1, 0, 0], offset: [-0.225, 0.04, 0] }
 mistake:
   region: neck
-  view: { turn: 80, frame: head }
+  via: [{ rightArm: handRising, neck: { bend: 0 }, head: { bend: 0 } }, { rightArm: palmOnForehead, neck: { bend: 0 }, head: { bend: 0 } }]
+  seconds: 2.8
   pose: { neck: { bend: 24 }, head: { bend: 12 } }
+  arrows: [{ follow: crown }]
