@@ -9,6 +9,8 @@ interface CallFrameProps {
   name: string;
   /** Read out when it changes. */
   status: string;
+  /** Beside the name. */
+  trailing?: ReactNode;
   notices: ReactNode;
   controls: ReactNode;
   /** What fills the stage. */
@@ -16,7 +18,14 @@ interface CallFrameProps {
 }
 
 /** The dark surround of a call: who and how it stands, the stage, and controls that stay in reach. */
-export function CallFrame({ name, status, notices, controls, children }: CallFrameProps): ReactElement {
+export function CallFrame({
+  name,
+  status,
+  trailing,
+  notices,
+  controls,
+  children,
+}: CallFrameProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View role="main" className="flex-1 bg-ink" style={{ paddingTop: top, paddingBottom: bottom }}>
@@ -24,9 +33,12 @@ export function CallFrame({ name, status, notices, controls, children }: CallFra
       <ScrollArea>
         <View className="grow gap-3 px-gutter pt-gutter">
           <View className="gap-0.5">
-            <AppText variant="title" color="white" heading={1}>
-              {name}
-            </AppText>
+            <View className="flex-row items-center gap-2">
+              <AppText variant="title" color="white" heading={1} className="flex-1">
+                {name}
+              </AppText>
+              {trailing}
+            </View>
             <AppText role="status" aria-live="polite" color="sky">
               {status}
             </AppText>

@@ -3,6 +3,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { IconButton } from '@/components/ui';
 import type { CallService } from '@/lib/services/calls/service';
 import { CallButton } from './CallButton';
 import { CallFrame } from './CallFrame';
@@ -33,10 +34,10 @@ export function CallLobby({ call, name, onJoin }: CallLobbyProps): ReactElement 
     <CallFrame
       name={name}
       status="Prop up your phone, then join when you’re ready."
+      trailing={<IconButton label="Back" icon={X} color="white" onPress={leaveCallScreen} />}
       notices={<CallNotices call={call} />}
       controls={
         <>
-          <CallButton label="Back" icon={X} look="plain" onPress={leaveCallScreen} />
           <DeviceSwitches call={call} cameraBusy={starting} />
           <CallButton label="Join call" icon={Phone} look="join" disabled={starting} onPress={onJoin} />
         </>

@@ -27,7 +27,7 @@ export function OpenSlots({ physios, introduced, now }: OpenSlotsProps): ReactEl
     <>
       {introduced && (
         <GradientPanel className="gap-1 rounded-xl p-4">
-          <AppText variant="title" color="white" heading={2}>
+          <AppText variant="section" color="white" heading={2}>
             Talk to a physiotherapist
           </AppText>
           <AppText color="sky">

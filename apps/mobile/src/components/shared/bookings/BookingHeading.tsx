@@ -43,7 +43,7 @@ export function BookingHeading({ booking, viewer, now }: BookingHeadingProps): R
           {format(booking.startsAt, 'd')}
         </AppText>
       </View>
-      <View className="grow basis-[9rem] gap-1">
+      <View className="shrink grow basis-[9rem] gap-1">
         <AppText variant="label" heading={3}>
           {otherName(booking, viewer)}
         </AppText>
