@@ -3,8 +3,7 @@ view: { turn: -84, tilt: 16, frame: trunk }
 loop: { seconds: 7 }
 breathing: true
 start:
-  leftArm: { use: onBelly, move: [0, 0.045, 0] }
-  rightArm: { use: onBelly, move: [-0.01, -0.035, 0.008] }
+  arms: { use: onBelly, move: [0.025, 0, -0.012], elbow: [1, 0, -0.65], fingers: [-1, -0.2, 0.3], curl: 0.22 }
 end: { swell: { belly: 0.4 } }
 glow: belly
 mistake:

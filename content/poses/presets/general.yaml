@@ -37,8 +37,8 @@ arms:
   marchMiddle: { on: chest, upper: [0.16, -1, -0.08], forearm: [0, -0.35, 1], palm: in, curl: 0.75 }
   marchForward: { on: chest, upper: [0.1, -1, 0.55], forearm: [-0.2, 0.5, 1], palm: in, curl: 0.75 }
   marchBack: { on: chest, upper: [0.2, -1, -0.75], forearm: [0.05, -1, 0.75], palm: in, curl: 0.75 }
-  strollForward: { use: hanging, upper: [0.13, -1, 0.16], forearm: [0.05, -1, 0.55] }
-  strollBack: { use: hanging, upper: [0.14, -1, -0.22], forearm: [0.08, -1, 0.02] }
+  strollForward: { use: hanging, upper: [0.2, -1, 0.14], forearm: [0.24, -1, 0.5] }
+  strollBack: { use: hanging, upper: [0.17, -1, -0.22], forearm: [0.14, -1, 0.02] }
 
 legs:
   marchHigh: { use: standing, at: [0.085, 0.35, 0.23], toes: [0.08, -0.4, 1] }
