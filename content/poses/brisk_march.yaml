@@ -1,6 +1,7 @@
 posture: standing
 view: { turn: 68, tilt: 6 }
 loop: { seconds: 1.3333, alternate: true, times: 3 }
+thumbnail: 1
 start: { arms: marchMiddle, hips: { bend: 2 }, keep: { hips.y: [legs, reach, 0.82] } }
 end:
   hips: { x: -0.022, twist: -3 }

@@ -2,6 +2,7 @@ posture: besideChair
 view: { turn: 50, tilt: 6 }
 # Both steps are written out, as a mirrored one would take the hand off the chair.
 loop: { seconds: 1.1333, times: 2 }
+thumbnail: 1
 start: { keep: { hips.y: [legs, reach, 0.825] } }
 end:
   hips: { x: 0.022 }

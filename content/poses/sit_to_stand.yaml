@@ -1,4 +1,5 @@
 posture: perched
+thumbnail: 0.65
 start: { leftArm: crossedOver, rightArm: crossedUnder }
 via:
   - { hips: { y: 0.54, z: 0.01, bend: 34 }, neck: { bend: -8 }, head: { bend: -8 } }

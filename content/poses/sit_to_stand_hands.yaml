@@ -1,4 +1,5 @@
 posture: perched
+thumbnail: 0.65
 start: { arms: { move: [0, -0.04, 0] } }
 via:
   - { hips: { y: 0.54, z: 0.01, bend: 32 }, neck: { bend: -8 }, head: { bend: -8 }, arms: { move: [0, -0.03, 0], elbow: [0.8, 1, -0.1] } }
