@@ -1,9 +1,20 @@
+import { copyFileSync, readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, join, resolve } from 'node:path';
 import { build } from 'esbuild';
 import { buildIfStale } from './stale';
 
 const output = 'apps/api/dist';
 
-/** One bundle starts faster, and in less memory, than its thousand source files. */
+/** PGlite reads these from beside its code. */
+function copyPgliteFiles(): void {
+  const folder = dirname(createRequire(resolve('apps/api/package.json')).resolve('@electric-sql/pglite'));
+  for (const name of readdirSync(folder).filter((file) => /\.(wasm|data)$/.test(file))) {
+    copyFileSync(join(folder, name), join(output, name));
+  }
+}
+
+/** One bundle starts faster, and in less memory, than its thousand source files. It needs nothing installed. */
 export function buildServer(): Promise<void> {
   return buildIfStale(
     { output, sources: ['apps/api/src', 'apps/api/package.json', 'packages', 'scripts/build-server.ts'] },
@@ -16,13 +27,12 @@ export function buildServer(): Promise<void> {
         format: 'esm',
         platform: 'node',
         target: 'node20',
-        // PGlite loads WebAssembly from its own folder.
-        external: ['@electric-sql/pglite'],
         // CommonJS libraries call require for Node's own modules.
         banner: {
           js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
         },
       });
+      copyPgliteFiles();
     },
   );
 }
