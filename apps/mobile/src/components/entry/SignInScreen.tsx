@@ -26,7 +26,7 @@ export function SignInScreen(): ReactElement {
         />
       )}
       <Point icon={KeyRound} title="No password, no e-mail" text="Use the account that you already have." />
-      <Point icon={ShieldCheck} title="Private" text="Only a physiotherapist you book sees your answers." />
+      <Point icon={ShieldCheck} title="Private" text="Physiotherapists see answers only when booked." />
       <Point icon={Smartphone} title="On any phone" text="Sign in again and carry on where you were." />
       <PathPicture />
     </Screen>
