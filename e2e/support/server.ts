@@ -8,10 +8,16 @@ export const START_TIME = '2027-03-01T09:00:00Z';
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
+/** A copy of the data folder that the global set-up filled with the content. */
+export function preparedDataDir(): string {
+  const folder = mkdtempSync(join(tmpdir(), 'back-and-neck-'));
+  cpSync(process.env.PREPARED_DATA_DIR!, folder, { recursive: true });
+  return folder;
+}
+
 /** The built product with a database of its own. Its clock runs on from START_TIME. */
 export async function startServer(extraSettings: Record<string, string>) {
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'back-and-neck-'));
-  cpSync(process.env.PREPARED_DATA_DIR!, DATA_DIR, { recursive: true });
+  const DATA_DIR = preparedDataDir();
   let shift = Date.parse(START_TIME) - Date.now();
   const settings = () => ({
     DATA_DIR,
