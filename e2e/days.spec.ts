@@ -2,6 +2,7 @@ import type { PlanContent } from '@back-and-neck/domain';
 import { memberWithPlan, openAppAs } from './support/accounts';
 import { expectDay, finishDays, startButton } from './support/days';
 import { answerIntake, answerScreening, beginRetake, openTab, press } from './support/intake';
+import { LONGER_THAN_A_SESSION_MS, rate } from './support/session';
 import { expect, test } from './support/test';
 
 const MINUTE = 60_000;
@@ -148,4 +149,21 @@ test('Today opens from the cache while the server is silent, and a damaged cache
   await page.evaluate((keys) => keys.forEach((key) => localStorage.setItem(key, '{"version":1,"da')), cached);
   await page.reload();
   await expect(startButton(page)).toBeEnabled();
+});
+
+test('Today goes back to its top after a catch-up, where the doctor’s advice is', async ({
+  page,
+  server,
+  clock,
+}) => {
+  const member = await memberWithPlan(server);
+  await clock.set('2027-03-02T09:00:00Z');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openAppAs(page, member);
+  await page.getByRole('button', { name: /^Day 1 is still open/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Start' }).click();
+  await expect(page.getByRole('button', { name: 'It hurts' })).toBeVisible();
+  await clock.advance(LONGER_THAN_A_SESSION_MS);
+  await rate(page, 9);
+  await expect(page.getByText('Pain this strong needs a doctor')).toBeInViewport();
 });

@@ -1,4 +1,5 @@
 import { todayMode } from '@back-and-neck/domain';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OfflineReadyLine } from '@/components/clips/OfflineReadyLine';
 import { writtenDate } from '@/components/plan/planWords';
@@ -42,9 +43,12 @@ function TodayContent(): ReactElement {
 
 export function TodayScreen(): ReactElement {
   const { today } = useClock();
+  // News shows at the top, the doctor's advice too, so each return and each new day begins there.
+  const page = useIsFocused() ? today : undefined;
   return (
     <Screen
       title="Today"
+      page={page}
       trailing={
         <AppText variant="small" color="muted" className="max-w-[50%] text-right">
           {writtenDate(today, 'long')}
