@@ -10,4 +10,6 @@ mistake:
   breathing: chest
   region: [chest, shoulders]
   pose: { shoulders: { up: 0.055, back: -4 }, swell: { belly: -0.6, chest: 0.3 } }
+  seconds: 1.2
+  then: [{ seconds: 1.6, pose: { shoulders: { up: 0.035 }, swell: { chest: 0 } } }]
   arrows: [{ at: chest, push: up }]
