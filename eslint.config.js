@@ -22,4 +22,17 @@ export default defineConfig(
     files: ['**/*.test.*', '**/test/**', 'e2e/**'],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
+  {
+    files: ['apps/mobile/src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal[value=' ']",
+          message: 'A phone refuses text outside a Text, and a browser does not.',
+        },
+      ],
+    },
+  },
 );

@@ -31,7 +31,6 @@ function PhysioBooking({ booking, now }: { booking: ConsultBooking; now: Date })
       <MemberDetails bookingId={booking.id} />
       {!booking.memberJoined && (
         <>
-          {' '}
           <Button
             label="Mark no-show"
             variant="secondary"
