@@ -1,13 +1,13 @@
 posture: facingWall
 wall: { side: front, away: 0.3 }
-view: { turn: 122, tilt: 6, frame: upper }
+view: { turn: 117, tilt: 6, frame: upper }
 start:
   arms: { upper: [0.02, -0.42, 1], forearm: [0, 1, 0.04], palm: in, curl: 0.05 }
   keep: { leftShoulder.back: [leftElbow, z, 0.262], rightShoulder.back: [rightElbow, z, 0.262] }
 end:
   shoulders: { up: 0.005 }
   arms: { upper: [0.27, 0.42, 0.95], forearm: [0.28, 1, 0.08] }
-arrows: [{ at: leftElbow, push: [0.25, 1, 0], offset: [0.14, 0.06, 0] }]
+arrows: [{ follow: leftHand, offset: [0.2, -0.1, 0.03] }]
 mistake:
   region: [neck, shoulders]
   view: { turn: 172, frame: head }

@@ -32,7 +32,7 @@ then:
       - { at: crown, push: [1, 0, 0], offset: [-0.225, 0.04, 0] }
 mistake:
   region: neck
-  via: [{ rightArm: handRising, neck: { bend: 0 }, head: { bend: 0 } }, { rightArm: palmOnForehead, neck: { bend: 0 }, head: { bend: 0 } }]
+  via: [{ wrong: 0, rightArm: handRising, neck: { bend: 0 }, head: { bend: 0 } }, { wrong: 0, rightArm: palmOnForehead, neck: { bend: 0 }, head: { bend: 0 } }]
   seconds: 2.8
   pose: { neck: { bend: 24 }, head: { bend: 12 } }
   arrows: [{ follow: crown }]
