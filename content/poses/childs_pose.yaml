@@ -5,8 +5,8 @@ start:
   keep: { hips.bend: [shoulders, y, 0.545] }
 via:
   - hips: { z: -0.2 }
-    arms: { move: [0, 0, 0.06], elbow: [0.45, -0.25, -1] }
-    keep: { hips.bend: [shoulders, y, 0.465] }
+    arms: { move: [0, 0, 0.045], elbow: [0.45, -0.25, -1] }
+    keep: { hips.bend: [shoulders, y, 0.486] }
 end:
   hips: { z: -0.355, y: 0.27, bend: 76 }
   lowBack: { bend: 26 }
@@ -17,7 +17,7 @@ end:
   keep: { hips.bend: [shoulders, y, 0.24] }
 arrows: [{ follow: buttocks }]
 mistake:
-  region: [hips, lowBack]
+  region: [hips, buttocks, lowBack]
   pose: { hips: { z: -0.368 }, keep: { hips.bend: [shoulders, y, 0.22] } }
   seconds: 1.4
   then:

@@ -1,5 +1,5 @@
 posture: faceDown
-view: { turn: 80, tilt: 10 }
+view: { turn: 78, tilt: 10, frame: upper }
 guides: [spine]
 start:
   neck: { bend: -16 }
@@ -17,4 +17,5 @@ end:
 arrows: [{ follow: upperBack }]
 mistake:
   region: [neck, shoulders]
+  view: { turn: 66 }
   pose: { upperBack: { bend: -6 }, neck: { bend: 2 }, head: { bend: -4, forward: 12 }, shoulders: { up: 0.05, back: 6 } }

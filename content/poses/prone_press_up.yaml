@@ -1,5 +1,5 @@
 posture: faceDown
-view: { turn: 84, tilt: 10 }
+view: { turn: 84, tilt: 10, frame: trunk }
 guides: [spine]
 start:
   neck: { bend: -16 }
