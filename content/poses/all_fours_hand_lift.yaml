@@ -1,8 +1,8 @@
 posture: allFours
-view: { turn: 62, tilt: 10 }
-end: { leftArm: { move: [0, 0.1, 0.11], elbow: [0.25, -0.3, -1], fingers: [0, -0.2, 1], curl: 0.15 } }
+view: { turn: 48, tilt: 10 }
+end: { leftArm: { move: [0.02, 0.12, 0.07], elbow: [0.25, -0.3, -1], fingers: [0, -0.2, 1], curl: 0.15 } }
 glow: [belly, leftWaist, rightWaist]
-arrows: [{ at: leftHand, push: up, offset: [0.05, 0.02, 0.16] }]
+arrows: [{ at: leftHand, push: up, offset: [0.16, -0.02, -0.04] }]
 mistake:
   region: [shoulders, leftWaist]
   view: { turn: 22, tilt: 10 }

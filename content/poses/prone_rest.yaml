@@ -1,10 +1,12 @@
 posture: faceDown
-view: { turn: 56, tilt: 20 }
-start: { hips: { y: 0.098, bend: 85 }, lowBack: { bend: -1 } }
+view: { turn: 68, tilt: 16, frame: trunk }
 loop: { seconds: 5 }
+start:
+  leftArm: { move: [0, 0.018, 0], fingers: [-1, 0.04, 0.3] }
+  keep: { head.bend: [forehead, y, 0.062] }
 # The back rises and falls with the breath.
-end: { hips: { y: 0.1, bend: 83 }, lowBack: { bend: 5 }, upperBack: { bend: 6 } }
-breathing: true
+end: { hips: { y: 0.1, bend: 79 }, lowBack: { bend: 12 }, upperBack: { bend: 4 }, swell: { belly: 0.7 } }
 mistake:
+  reverse: true
   region: [neck, nape]
-  pose: { hips: { y: 0.098, bend: 85 }, lowBack: { bend: -6 }, upperBack: { bend: -4 }, neck: { bend: -38 }, head: { bend: -22 } }
+  pose: { lowBack: { bend: -10 }, upperBack: { bend: -4 }, neck: { bend: -38 }, head: { bend: -22 }, keep: { head.bend: null } }
