@@ -1,6 +1,7 @@
-import { clipKeysOfDays, type PlanContent } from '@back-and-neck/domain';
+import { clipKeysOfDays, outlineOfDay } from '@back-and-neck/domain';
 import type { Page } from '@playwright/test';
 import { memberWithPlan, openAppAs, type Account } from './support/accounts';
+import { enterPlayer, expectPlaying, planContentOf } from './support/session';
 import { expect, test } from './support/test';
 
 const cachedKeys = (page: Page) =>
@@ -9,8 +10,7 @@ const cachedKeys = (page: Page) =>
   );
 
 async function clipsOf(member: Account, days: number[]) {
-  const content = await member.call<PlanContent>('GET', `/plans/${(await member.program()).plans[0]!.id}`);
-  return clipKeysOfDays(content, days).sort();
+  return clipKeysOfDays(await planContentOf(member), days).sort();
 }
 
 test('the whole plan reopens in airplane mode, and its days turn and its clips play there', async ({
@@ -19,7 +19,9 @@ test('the whole plan reopens in airplane mode, and its days turn and its clips p
   server,
   clock,
 }) => {
-  await openAppAs(page, await memberWithPlan(server));
+  const member = await memberWithPlan(server);
+  const content = await planContentOf(member);
+  await openAppAs(page, member);
   await expect(page.getByText('Ready offline: your whole plan')).toBeVisible({ timeout: 60_000 });
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 
@@ -30,11 +32,8 @@ test('the whole plan reopens in airplane mode, and its days turn and its clips p
 
   await expect(page.getByRole('heading', { name: 'Day 6 of 28' })).toBeVisible();
   await expect(page.getByText('Ready offline: your whole plan')).toBeVisible();
-  await page.getByRole('button', { name: 'Start', exact: true }).click();
-  const video = page.locator('[data-testid=clip-active] video');
-  await expect
-    .poll(() => video.evaluate((element: HTMLVideoElement) => element.currentTime))
-    .toBeGreaterThan(0);
+  await enterPlayer(page);
+  await expectPlaying(page, outlineOfDay(content, 6).exercises[0]!.videoKey);
 });
 
 test("a metered connection fetches only today's and tomorrow's clips", async ({ page, server }) => {

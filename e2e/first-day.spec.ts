@@ -1,0 +1,46 @@
+import { signInByApi } from './support/accounts';
+import { openPaywall } from './support/billing';
+import { expectDay, startButton } from './support/days';
+import { answerIntake, press } from './support/intake';
+import { enterPlayer, LONGER_THAN_A_SESSION_MS, rate } from './support/session';
+import { signInFromWelcome } from './support/sign-in';
+import { expect, test } from './support/test';
+
+test('acceptance check 3: Trial unlocks access', async ({ page, server }) => {
+  const member = await openPaywall(page, server);
+  expect((await member.program()).entitlement.status).toBe('none');
+
+  await press(page, 'Start free trial');
+
+  await expect(startButton(page)).toBeEnabled();
+  expect((await member.program()).entitlement).toMatchObject({
+    status: 'trial',
+    expiresAt: expect.stringMatching(/^2027-03-08T09:0/),
+  });
+});
+
+test('a newcomer signs in, answers, starts the trial, does Day 1 and finds Day 2 after midnight', async ({
+  page,
+  server,
+  clock,
+}) => {
+  const pageErrors: Error[] = [];
+  page.on('pageerror', (error) => pageErrors.push(error));
+
+  await signInFromWelcome(page, 'newcomer');
+  await answerIntake(page);
+  await press(page, 'Start free trial');
+  await expectDay(page, 1);
+  await enterPlayer(page);
+  await clock.advance(LONGER_THAN_A_SESSION_MS);
+  await rate(page, 4);
+  await expect(page.getByText('Done', { exact: true })).toBeVisible();
+
+  await clock.advance(14 * 60 * 60_000);
+
+  await expectDay(page, 2);
+  await expect(startButton(page)).toBeEnabled();
+  const { logs } = await (await signInByApi(server, 'newcomer')).program();
+  expect(logs).toMatchObject([{ dayNumber: 1, painAfter: 4, finishedAt: expect.any(String) }]);
+  expect(pageErrors).toEqual([]);
+});
