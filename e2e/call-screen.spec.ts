@@ -17,7 +17,7 @@ test('the local version connects without media, and says so', async ({ page, ser
   await openAppAs(page, member, '/consult');
   await button(page, 'Join').click();
   await expect(button(page, 'Join call')).toBeEnabled();
-  expect(await devicesInUse(page)).toEqual(['video']);
+  await expect.poll(() => devicesInUse(page)).toEqual(['video']);
   await expectAccessible(page);
 
   await button(page, 'Mute').press('Enter');
@@ -29,6 +29,29 @@ test('the local version connects without media, and says so', async ({ page, ser
 
   await button(page, 'Hang up').click();
   await expect(page.getByRole('region', { name: 'Upcoming' })).toBeVisible();
+  await expect.poll(() => devicesInUse(page)).toEqual([]);
+});
+
+test('leaving while the preview is still starting releases the camera', async ({ page, server, clock }) => {
+  const { member } = await consultationStartingNow(server, clock);
+  await allowDevices(page);
+  await openAppAs(page, member, '/consult');
+  await button(page, 'Join').click();
+  await button(page, 'Stop camera').click();
+  const slowCamera = await page.evaluateHandle(() => {
+    const open = navigator.mediaDevices.getUserMedia;
+    const control = { tracksBefore: window.openedTracks.length, answer: () => {} };
+    navigator.mediaDevices.getUserMedia = (constraints) =>
+      new Promise((resolve) => (control.answer = () => resolve(open(constraints))));
+    return control;
+  });
+
+  await button(page, 'Start camera').click();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('region', { name: 'Upcoming' })).toBeVisible();
+  await slowCamera.evaluate(({ answer }) => answer());
+
+  await page.waitForFunction(({ tracksBefore }) => window.openedTracks.length > tracksBefore, slowCamera);
   await expect.poll(() => devicesInUse(page)).toEqual([]);
 });
 

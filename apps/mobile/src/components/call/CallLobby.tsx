@@ -1,7 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui';
 import type { CallService } from '@/lib/services/calls/service';
@@ -22,13 +22,6 @@ interface CallLobbyProps {
 /** A look at oneself before anybody else sees or hears. */
 export function CallLobby({ call, name, onJoin }: CallLobbyProps): ReactElement {
   const cameraOn = useStore(call.state, (state) => state.cameraOn);
-  // A preview that is removed while it starts keeps the camera, in a browser.
-  const [starting, setStarting] = useState(cameraOn);
-  useEffect(
-    () =>
-      call.state.subscribe((now, before) => now.cameraOn !== before.cameraOn && setStarting(now.cameraOn)),
-    [call],
-  );
 
   return (
     <CallFrame
@@ -38,16 +31,12 @@ export function CallLobby({ call, name, onJoin }: CallLobbyProps): ReactElement 
       notices={<CallNotices call={call} />}
       controls={
         <>
-          <DeviceSwitches call={call} cameraBusy={starting} />
-          <CallButton label="Join call" icon={Phone} look="join" disabled={starting} onPress={onJoin} />
+          <DeviceSwitches call={call} />
+          <CallButton label="Join call" icon={Phone} look="join" onPress={onJoin} />
         </>
       }
     >
-      {cameraOn ? (
-        <CameraPreview onSettled={() => setStarting(false)} />
-      ) : (
-        <StageMessage icon={VideoOff} text="Your camera is off" />
-      )}
+      {cameraOn ? <CameraPreview /> : <StageMessage icon={VideoOff} text="Your camera is off" />}
     </CallFrame>
   );
 }

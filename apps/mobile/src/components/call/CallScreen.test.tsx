@@ -16,8 +16,7 @@ jest.mock('expo-router', () => ({
 }));
 jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn(), requestMicrophonePermissionsAsync: jest.fn() },
-  CameraView: ({ onCameraReady }: { onCameraReady?: () => void }) =>
-    jest.requireActual('react').useEffect(() => onCameraReady?.()) ?? null,
+  CameraView: () => null,
 }));
 
 const press = async (name: string) =>

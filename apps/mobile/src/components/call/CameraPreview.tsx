@@ -3,15 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** It holds the camera, so it must be gone before a call with media starts. */
-export function CameraPreview({ onSettled }: { onSettled?: () => void }): ReactElement {
+export function CameraPreview(): ReactElement {
   return (
     <View accessible role="img" aria-label="Your camera" className="absolute inset-0">
-      <CameraView
-        facing="front"
-        onCameraReady={onSettled}
-        onMountError={onSettled}
-        style={StyleSheet.absoluteFill}
-      />
+      <CameraView facing="front" style={StyleSheet.absoluteFill} />
     </View>
   );
 }

@@ -7,12 +7,7 @@ import { useStore } from 'zustand';
 import type { CallService } from '@/lib/services/calls/service';
 import { CallButton } from './CallButton';
 
-interface DeviceSwitchesProps {
-  call: CallService;
-  cameraBusy?: boolean;
-}
-
-export function DeviceSwitches({ call, cameraBusy }: DeviceSwitchesProps): ReactElement {
+export function DeviceSwitches({ call }: { call: CallService }): ReactElement {
   const { muted, cameraOn, hasCamera } = useStore(call.state);
   return (
     <>
@@ -26,7 +21,7 @@ export function DeviceSwitches({ call, cameraBusy }: DeviceSwitchesProps): React
         label={cameraOn ? 'Stop camera' : 'Start camera'}
         icon={cameraOn ? Video : VideoOff}
         look={cameraOn ? 'plain' : 'switched'}
-        disabled={!hasCamera || cameraBusy}
+        disabled={!hasCamera}
         onPress={call.toggleCamera}
       />
     </>
