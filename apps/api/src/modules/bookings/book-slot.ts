@@ -27,7 +27,7 @@ export function bookSlot(
     if (alreadyTheirs) return alreadyTheirs;
 
     if (!hasAccess(await readEntitlement(tx, member.id), now)) {
-      throw new Refusal(403, 'access_locked', 'Booking needs a trial or a subscription.');
+      throw new Refusal(403, 'locked', 'Booking needs a trial or a subscription.');
     }
     const slot = await holdSlot(tx, slotId);
     if (!slot) throw conflict('slot_taken');

@@ -39,9 +39,9 @@ describe('booking', () => {
   it('is locked without access, while history stays readable', async () => {
     const { member, physio, asMemberSees } = await bookedConsultation(server);
     const slotId = (await offerSlot(physio, '17:00')).id;
-    expect(outcomeOf(await (await server.member()).post('/bookings', { slotId }))).toBe('403 access_locked');
+    expect(outcomeOf(await (await server.member()).post('/bookings', { slotId }))).toBe('403 locked');
     server.setTime('2027-04-16T09:00:00Z');
-    expect(outcomeOf(await member.post('/bookings', { slotId }))).toBe('403 access_locked');
+    expect(outcomeOf(await member.post('/bookings', { slotId }))).toBe('403 locked');
     expect(await asMemberSees()).toMatchObject({ status: 'no_show' });
   });
 

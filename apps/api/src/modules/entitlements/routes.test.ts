@@ -134,7 +134,7 @@ describe('each status', () => {
       const replies = [await member.get(`/media/${laterClip}`), await member.post('/bookings', { slotId })];
       expect((await programOf(member)).entitlement.status).toBe(report?.status ?? 'none');
       expect(replies.map((reply) => reply.json().code)).toEqual(
-        isOpen ? [undefined, undefined] : ['locked', 'access_locked'],
+        isOpen ? [undefined, undefined] : ['locked', 'locked'],
       );
     }
   });
