@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { TestProviders } from '@test/render';
+import { answerCalls } from '@test/server';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { endSignIn, restoreSignIn } from '@/lib/auth/account';
+import { tokenVault } from '@/lib/auth/tokenVault';
+import { useCurrentPlan } from '@/lib/query/useCurrentPlan';
+import { useSavedPlace } from '@/lib/stores/savedPlace';
+import { useUnsent } from '@/lib/stores/unsent';
+import { sendLogsNow } from '@/lib/sync/sessionLogs';
+// What the app had stored after one synced session, one unsent and one left running. Never edit it.
+import released from './fixtures/phone-0.1.0.json';
+
+const stored = (part: string) =>
+  Object.entries(released)
+    .filter(([key]) => key.includes(part))
+    .map(([, text]) => JSON.parse(text).data);
+
+it('opens the queue and cache of release 0.1.0 whole with no connection, then sends the queue', async () => {
+  const [program] = stored('/cache/program');
+  const queued = stored('/logs/')
+    .map(({ log }) => log)
+    .sort((a, b) => a.dayNumber - b.dayNumber);
+  await AsyncStorage.multiSet(Object.entries(released));
+  await tokenVault.write('token');
+  answerCalls({ 'GET /program': () => new Promise(() => undefined) });
+
+  await restoreSignIn();
+  const { result, unmount } = renderHook(() => useCurrentPlan(), { wrapper: TestProviders });
+
+  expect(queued.map((log) => log.dayNumber)).toEqual([2, 3]);
+  expect(result.current.data?.program).toEqual({ ...program, logs: [...program.logs, ...queued] });
+  expect(result.current.data?.content).toEqual(stored('/cache/plan/')[0]);
+  expect(useSavedPlace.getState().place).toEqual(stored('/session-place')[0]);
+
+  const arrived: unknown[] = [];
+  const accept = (log: unknown) => (arrived.push(log), { status: 204 });
+  answerCalls(Object.fromEntries(queued.map(({ id }) => [`PUT /session-logs/${id}`, accept])));
+  await act(async () => sendLogsNow());
+  await waitFor(() => expect(useUnsent.getState().logs).toEqual([]));
+  expect(arrived).toEqual(queued);
+  unmount();
+  await endSignIn('welcome');
+});
