@@ -22,11 +22,9 @@ function finger(index: number, curl: number): Field {
 }
 
 /** A left hand: y runs to the fingers, z leaves the palm, and the thumb is toward -x. */
-function handField(curl: number, twoFingers: boolean): Field {
-  const fingers = FINGER_LENGTHS.map((_, index) =>
-    finger(index, twoFingers ? (index < 2 ? 0.05 : 1.15) : curl),
-  );
-  const thumbTip = mix([-0.058, 0.085, 0.01], [-0.03, 0.08, 0.042], twoFingers ? 1 : curl);
+function handField(curl: number): Field {
+  const fingers = FINGER_LENGTHS.map((_, index) => finger(index, curl));
+  const thumbTip = mix([-0.058, 0.085, 0.01], [-0.03, 0.08, 0.042], curl);
   const palm = melt(
     0.014,
     rod(ORIGIN, [0, 0.015, 0], 0.0205, 0.017),
@@ -52,8 +50,8 @@ function onSide(frame: Frame, sign: number): Frame {
 
 export function handSurface({ arm, sign }: Side): Surface {
   const curl = Math.round(arm.curl * CURL_STEPS) / CURL_STEPS;
-  return rigid(`hand ${curl} ${arm.twoFingers}`, onSide(arm.tip, sign), () =>
-    painted(meshOf(handField(curl, arm.twoFingers), HAND_BOX, 0.004), () => SKIN),
+  return rigid(`hand ${curl}`, onSide(arm.tip, sign), () =>
+    painted(meshOf(handField(curl), HAND_BOX, 0.004), () => SKIN),
   );
 }
 

@@ -48,7 +48,6 @@ export const armSchema = z.union([
       fingers: directionSchema,
       palm: directionSchema,
       curl: z.number().min(0).max(1),
-      twoFingers: z.boolean(),
     })
     .partial()
     .transform(({ elbow, forearm, fingers, palm, ...rest }) =>

@@ -43,7 +43,6 @@ export interface LimbPose {
   face?: Vector;
   point?: number;
   curl?: number;
-  twoFingers?: boolean;
 }
 
 /** A measure that the solver holds at a value by adjusting one channel. */

@@ -37,7 +37,6 @@ export interface Limb extends Joints {
   /** The hand or foot: y runs to the fingers or toes, and z leaves the palm or sole. */
   tip: Frame;
   curl: number;
-  twoFingers: boolean;
 }
 
 const RELAXED_CURL = 0.25;
@@ -114,6 +113,5 @@ export function limbOf(socket: Socket, { from, to, share }: LimbBlend): Limb {
     ...joints,
     tip: blendAxes(joints.end, tipOf(socket, from, first), tipOf(socket, to, last), share),
     curl: lerp(from.curl ?? RELAXED_CURL, to.curl ?? RELAXED_CURL, share),
-    twoFingers: (share < 0.5 ? from : to).twoFingers ?? false,
   };
 }
