@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ClipLayer, type ClipPlayback } from './ClipLayer';
 
@@ -8,6 +8,9 @@ interface ClipStageProps extends ClipPlayback {
   preload?: readonly string[];
 }
 
+/** A clip that goes on waiting has nothing to redraw. */
+const Layer = memo(ClipLayer);
+
 /** A 4:3 box that plays one clip and keeps others ready, so a swap only changes which one is seen. */
 export function ClipStage({ videoKey, preload = [], ...playback }: ClipStageProps): ReactElement {
   // A fixed order keeps React from moving a video, which would pause it in a browser.
@@ -15,7 +18,7 @@ export function ClipStage({ videoKey, preload = [], ...playback }: ClipStageProp
   return (
     <View className="aspect-[4/3] max-h-full w-full self-center overflow-hidden bg-page">
       {keys.map((key) => (
-        <ClipLayer key={key} videoKey={key} playback={key === videoKey ? playback : null} />
+        <Layer key={key} videoKey={key} playback={key === videoKey ? playback : null} />
       ))}
     </View>
   );

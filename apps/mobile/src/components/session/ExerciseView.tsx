@@ -5,7 +5,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText, Button, IconButton, Screen } from '@/components/ui';
 import { keepScreenOn } from '@/lib/services/wakeLock';
-import { tellPlayer } from '@/lib/stores/player';
+import { easeExercise, tellPlayer } from '@/lib/stores/player';
 import { ExerciseNotes } from './ExerciseNotes';
 import { MistakePanel } from './MistakePanel';
 import { PainAdvice } from './PainAdvice';
@@ -17,7 +17,7 @@ import { useSession } from './useSession';
 function MainButtons(): ReactElement {
   return (
     <View className="flex-row gap-3">
-      <Button label="It hurts" variant="danger" large className="flex-1" onPress={() => tellPlayer('hurt')} />
+      <Button label="It hurts" variant="danger" large className="flex-1" onPress={easeExercise} />
       <Button label="Next" variant="success" large className="flex-1" onPress={() => tellPlayer('next')} />
     </View>
   );

@@ -1,4 +1,3 @@
-import { clipStartBeat, currentBeat, easedId, exerciseAt, exerciseIn } from '@back-and-neck/domain';
 import { useEffect, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ClipStage } from '@/components/clips/ClipStage';
@@ -6,6 +5,7 @@ import { NumberedSteps } from '@/components/shared/NumberedSteps';
 import { AppText } from '@/components/ui';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { tellPlayer } from '@/lib/stores/player';
+import { clipOnStage, clipsAtHand } from './sessionClips';
 import { useSession } from './useSession';
 
 /** The bars, the timer and one row of buttons. On a short screen the clip gives way to them. */
@@ -30,23 +30,10 @@ function MistakeWithoutClip(): ReactElement {
 }
 
 export function SessionClip({ crowded }: { crowded: boolean }): ReactElement {
-  const { exercise, showingMistake, playing, mirrored, restartToken } = useSession((session, library) => {
-    const shown = exerciseAt(session, library);
-    const { kind, side } = currentBeat(session);
-    return {
-      exercise: shown,
-      showingMistake: session.showingMistake,
-      playing: !session.paused && kind !== 'rest',
-      mirrored: shown.sides === 'each' && (side === 'right' || kind === 'rest'),
-      restartToken: clipStartBeat(session, shown),
-    };
+  const { exercise, showingMistake, playing, mirrored, restartToken } = useSession(clipOnStage, {
+    leads: true,
   });
-  const preload = useSession((session, library) => [
-    exercise.videoKey,
-    exerciseIn(library, easedId(library, exercise.id)).videoKey,
-    exercise.mistakeVideoKey,
-    exerciseAt(session, library, Math.min(session.index + 1, session.exerciseIds.length - 1)).videoKey,
-  ]);
+  const preload = useSession(clipsAtHand);
   const room = useWindowDimensions().height - CONTROLS_HEIGHT - (crowded ? ADVICE_HEIGHT : 0);
 
   return (

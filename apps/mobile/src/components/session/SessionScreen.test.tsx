@@ -8,7 +8,7 @@ import { haptics, keepAwake, speech } from '@test/sessionDevices';
 import { videoPlayers } from '@test/video';
 import * as stage from '@/components/clips/ClipStage';
 import { completeSignIn, endSignIn, expireSignIn, useAccountStore } from '@/lib/auth/account';
-import { openDay } from '@/lib/stores/player';
+import { closePlayer, openDay } from '@/lib/stores/player';
 import { useSavedPlace } from '@/lib/stores/savedPlace';
 import { useUnsent } from '@/lib/stores/unsent';
 import { useVoiceMute } from '@/lib/stores/voiceMute';
@@ -24,6 +24,7 @@ jest.mock('@/lib/clips/clipCache', () => ({
   clipAddress: async (key: string) => key,
 }));
 
+const A_FRAME_MS = 20;
 const content = planContentFor();
 const { hard, medium } = content.exercises;
 const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -91,7 +92,24 @@ it('has the easier clip loaded before it hurts, and swaps to that very player', 
   expect(preloaded.playing).toBe(false);
   await press('It hurts');
   expect(preloaded.playing).toBe(true);
+  await wait(A_FRAME_MS);
+  expect(screen.getByText('This is an easier version')).toBeOnTheScreen();
   expect(screen.getByText(/dizziness, new numbness or weakness/)).toBeOnTheScreen();
+});
+
+it('keeps a press of "It hurts" when the app is left before the next frame', async () => {
+  await press('It hurts');
+  expect(useSavedPlace.getState().place?.log.painEvents).toEqual([]);
+  act(closePlayer);
+  expect(useSavedPlace.getState().place?.log.painEvents).toHaveLength(1);
+});
+
+it('counts two presses of "It hurts" within one frame as one', async () => {
+  await press('It hurts');
+  await press('It hurts');
+  await wait(A_FRAME_MS);
+  expect(useSavedPlace.getState().place?.log.painEvents).toHaveLength(1);
+  expect(isPlaying(medium!.videoKey)).toBe(true);
 });
 
 it('holds the timer for the mistake clip, and carries on when it ends', async () => {

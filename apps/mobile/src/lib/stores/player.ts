@@ -13,6 +13,7 @@ import {
 } from '@back-and-neck/domain';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
+import { afterNextFrame } from '@/lib/afterNextFrame';
 import { onSignOut } from '@/lib/auth/account';
 import { forgetPlace, saveStep } from './savedPlace';
 
@@ -26,9 +27,11 @@ interface PlayerStore {
   /** Set until the member has chosen which versions to begin with. */
   offer: PendingOffer | null;
   session: PlayerState | null;
+  /** The session after "It hurts", for the one frame in which only the clip has changed. */
+  eased: PlayerState | null;
 }
 
-const CLOSED: PlayerStore = { library: {}, offer: null, session: null };
+const CLOSED: PlayerStore = { library: {}, offer: null, session: null, eased: null };
 export const usePlayer = create<PlayerStore>(() => CLOSED);
 
 function contextNow(library = usePlayer.getState().library): PlayerContext {
@@ -54,16 +57,36 @@ export function openPlace({ exercises }: PlanContent, place: SessionPlace): void
   });
 }
 
-async function perform(action: PlayerAction): Promise<boolean> {
+async function adopt(session: PlayerState): Promise<boolean> {
   const before = usePlayer.getState().session;
-  if (!before) return false;
-  const session = stepPlayer(before, action, contextNow());
-  usePlayer.setState({ session });
-  return session.log === before.log || saveStep(session);
+  usePlayer.setState({ session, eased: null });
+  return session.log === before?.log || saveStep(session);
 }
 
-export function tellPlayer(type: Exclude<PlayerAction['type'], 'rate'>): void {
+function finishEasing(): void {
+  const { eased } = usePlayer.getState();
+  if (eased) void adopt(eased);
+}
+
+function sessionAfter(action: PlayerAction): PlayerState | null {
+  finishEasing();
+  const { session } = usePlayer.getState();
+  return session && stepPlayer(session, action, contextNow());
+}
+
+async function perform(action: PlayerAction): Promise<boolean> {
+  const session = sessionAfter(action);
+  return session !== null && adopt(session);
+}
+
+export function tellPlayer(type: Exclude<PlayerAction['type'], 'rate' | 'hurt'>): void {
   void perform({ type });
+}
+
+/** The painful movement leaves the screen first. The words, the voice and the upload follow a frame later. */
+export function easeExercise(): void {
+  usePlayer.setState({ eased: sessionAfter({ type: 'hurt' }) });
+  afterNextFrame(finishEasing);
 }
 
 /** Resolves false when the session is not safe yet. */

@@ -1,0 +1,41 @@
+import {
+  clipStartBeat,
+  currentBeat,
+  easedId,
+  exerciseAt,
+  exerciseIn,
+  type Exercise,
+  type ExerciseLibrary,
+  type PlayerState,
+} from '@back-and-neck/domain';
+
+interface ClipOnStage {
+  exercise: Exercise;
+  showingMistake: boolean;
+  playing: boolean;
+  mirrored: boolean;
+  restartToken: unknown;
+}
+
+export function clipOnStage(session: PlayerState, library: ExerciseLibrary): ClipOnStage {
+  const exercise = exerciseAt(session, library);
+  const { kind, side } = currentBeat(session);
+  return {
+    exercise,
+    showingMistake: session.showingMistake,
+    playing: !session.paused && kind !== 'rest',
+    mirrored: exercise.sides === 'each' && (side === 'right' || kind === 'rest'),
+    restartToken: clipStartBeat(session, exercise),
+  };
+}
+
+/** The clip that plays, and each that one press can bring. */
+export function clipsAtHand(session: PlayerState, library: ExerciseLibrary): string[] {
+  const { id, videoKey, mistakeVideoKey } = exerciseAt(session, library);
+  return [
+    videoKey,
+    exerciseIn(library, easedId(library, id)).videoKey,
+    mistakeVideoKey,
+    exerciseAt(session, library, Math.min(session.index + 1, session.exerciseIds.length - 1)).videoKey,
+  ];
+}
