@@ -1,6 +1,7 @@
 import { hasAccess, intakeAnswersSchema, stopAdviceFor } from '@back-and-neck/domain';
 import { router } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
+import { PaywallFrame } from '@/components/paywall/PaywallFrame';
 import { useHardwareBack } from '@/lib/hooks/useHardwareBack';
 import { discardDraft, useIntakeDraft } from '@/lib/intake/draft';
 import { stepBack } from '@/lib/intake/steps';
@@ -19,15 +20,18 @@ export function IntakeScreen(): ReactElement {
   const program = useProgram().data;
   const planIsMade = stage === 'accepted' && program?.latestIntake?.outcome === 'plan_created';
   const unlocked = !!program && hasAccess(program.entitlement, new Date());
+  // Changing route takes longer than drawing the plan, so the plan is drawn here first.
+  const movesOn = useDeferredValue(planIsMade);
   useHardwareBack(stepBack);
 
   useEffect(() => {
-    if (!planIsMade) return;
+    if (!movesOn) return;
     if (unlocked) router.dismissTo('/');
     else router.replace('/paywall');
     return discardDraft;
-  }, [planIsMade, unlocked]);
+  }, [movesOn, unlocked]);
 
+  if (planIsMade && !unlocked) return <PaywallFrame />;
   const advice = stage === 'stopped' && stopAdviceFor(intakeAnswersSchema.parse(answers));
   return advice ? (
     <StopScreen advice={advice} onExit={leaveIntake} />

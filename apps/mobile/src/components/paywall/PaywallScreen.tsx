@@ -1,31 +1,24 @@
 import { TRIAL_DAYS, type StoreProduct } from '@back-and-neck/domain';
-import { router } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { LegalLinks } from '@/components/legal/LegalLinks';
-import { PlanIntro } from '@/components/plan/PlanIntro';
-import { AppText, Button, IconButton, Screen } from '@/components/ui';
+import { AppText, Button } from '@/components/ui';
 import { useCurrentPlan } from '@/lib/query/useCurrentPlan';
 import { useOffer, usePurchase } from '@/lib/subscription/usePurchase';
 import { NoPaymentNote } from './NoPaymentNote';
 import { OfferFallback } from './OfferFallback';
+import { leaveForToday, PaywallFrame } from './PaywallFrame';
 import { PlanChoices } from './PlanChoices';
 import { PurchaseFailure } from './PurchaseFailure';
 import { priceLine, RENEWAL_TERMS } from './productWords';
 
-function leaveForToday(): void {
-  router.dismissTo('/');
-}
-
 export function PaywallScreen(): ReactElement {
-  const view = useCurrentPlan().data;
   const offerQuery = useOffer();
   const { run, pending, failure } = usePurchase();
   const [picked, setPicked] = useState<StoreProduct>();
   const offer = offerQuery.data;
   const chosen = offer?.products.find(({ product }) => product === picked) ?? offer?.products[0];
 
-  const unlocked = view?.unlocked;
+  const unlocked = useCurrentPlan().data?.unlocked;
   useEffect(() => {
     if (unlocked) leaveForToday();
   }, [unlocked]);
@@ -54,12 +47,7 @@ export function PaywallScreen(): ReactElement {
   );
 
   return (
-    <Screen
-      title={view?.plan.startDate ? 'Keep moving' : 'Your plan is ready'}
-      trailing={<IconButton label="Close" icon={X} color="muted" onPress={leaveForToday} />}
-      footer={footer}
-    >
-      {view && <PlanIntro view={view} />}
+    <PaywallFrame footer={footer}>
       {offer && chosen ? (
         <PlanChoices products={offer.products} chosen={chosen.product} onChoose={setPicked} />
       ) : (
@@ -76,6 +64,6 @@ export function PaywallScreen(): ReactElement {
         onPress={() => run({ kind: 'restore' })}
       />
       <LegalLinks />
-    </Screen>
+    </PaywallFrame>
   );
 }

@@ -8,9 +8,10 @@ import {
   type MemberPlan,
   type PlanContent,
 } from '@back-and-neck/domain';
+import { format } from 'date-fns/format';
 
 export function writtenDate(date: LocalDate, weekday?: 'long'): string {
-  return noonOn(date).toLocaleDateString('en-GB', { weekday, day: 'numeric', month: 'long' });
+  return format(noonOn(date), weekday ? 'EEEE d MMMM' : 'd MMMM');
 }
 
 export function planName({ answers }: MemberPlan): string {

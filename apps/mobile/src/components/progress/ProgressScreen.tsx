@@ -1,14 +1,16 @@
 import { LOCATION_LABELS, noonOn, type MemberPlan, type Program } from '@back-and-neck/domain';
+import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { Deferred } from '@/components/shared/Deferred';
 import { QueryFallback } from '@/components/shared/QueryFallback';
 import { AppText, EmptyState, Screen } from '@/components/ui';
 import { useProgram } from '@/lib/query/useProgram';
 import { PlanProgress } from './PlanProgress';
 
 function earlierPlanTitle({ answers, startDate }: MemberPlan): string {
-  const date = startDate && noonOn(startDate).toLocaleDateString('en-GB', { dateStyle: 'long' });
+  const date = startDate && format(noonOn(startDate), 'd MMMM y');
   return `Earlier plan: ${LOCATION_LABELS[answers.location].toLowerCase()}${date ? `, from ${date}` : ''}`;
 }
 
@@ -28,12 +30,12 @@ function AllPlans({ program: { plans, logs } }: { program: Program }): ReactElem
         />
       )}
       {earlier.filter(hasLogs).map((plan) => (
-        <Fragment key={plan.id}>
+        <Deferred key={plan.id}>
           <AppText variant="section" heading={2} className="mt-3">
             {earlierPlanTitle(plan)}
           </AppText>
           <PlanProgress plan={plan} logs={logs} />
-        </Fragment>
+        </Deferred>
       ))}
     </>
   );

@@ -1,23 +1,22 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useReducedMotion } from '@/components/ui';
 import { useAccountStore } from '@/lib/auth/account';
 import { useProgram } from '@/lib/query/useProgram';
 
 /** Who may see which route. Anyone on a closed route goes to the first open one, so order matters. */
-export function GuardedStack(): ReactElement {
+const Routes = memo(function Routes({ isNewcomer }: { isNewcomer: boolean }): ReactElement {
   const phase = useAccountStore((account) => account.phase);
   const role = useAccountStore((account) =>
     account.phase === 'signedIn' ? account.credentials?.role : null,
   );
-  const isNewcomer = useProgram().data?.latestIntake === null;
   const reducedMotion = useReducedMotion();
 
   return (
     <Stack screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}>
       <Stack.Protected guard={role === 'member' && !isNewcomer}>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="paywall" />
+        <Stack.Screen name="paywall" options={{ animation: reducedMotion ? 'none' : 'fade' }} />
         <Stack.Screen name="session" />
       </Stack.Protected>
       <Stack.Protected guard={role === 'member'}>
@@ -37,4 +36,12 @@ export function GuardedStack(): ReactElement {
       </Stack.Protected>
     </Stack>
   );
+});
+
+/** The program changes with each step of a session, which must not redraw the navigator. */
+export function GuardedStack(): ReactElement {
+  const isNewcomer = useProgram().data?.latestIntake === null;
+  // A member's routes open as the intake moves on, which is just after their plan is drawn.
+  const wasNewcomer = useDeferredValue(isNewcomer);
+  return <Routes isNewcomer={isNewcomer || wasNewcomer} />;
 }

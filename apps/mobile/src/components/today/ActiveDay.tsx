@@ -10,6 +10,7 @@ import { REST_ADVICE } from '@/components/plan/dayNote';
 import { SessionRecaps } from '@/components/session/SessionRecaps';
 import { useStartSession } from '@/components/session/useStartSession';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
+import { Deferred } from '@/components/shared/Deferred';
 import { AppText, Button, Glyph, Notice } from '@/components/ui';
 import type { PlanView } from '@/lib/query/useCurrentPlan';
 import { CatchUpOffer } from './CatchUpOffer';
@@ -44,12 +45,16 @@ export function ActiveDay({ view, done }: { view: PlanView; done: boolean }): Re
           </>
         )}
       </DayCard>
-      {restAdvised && <Notice icon={Moon} text={REST_ADVICE} />}
-      <SessionRecaps />
-      {done && dayNumber < PLAN_DAYS && <TomorrowPreview content={view.content} dayNumber={dayNumber + 1} />}
-      <CatchUpOffer view={view} />
-      <ReminderOffer />
-      {!!tip && <Notice icon={Lightbulb} title="Today’s tip" text={tip} />}
+      <Deferred>
+        {restAdvised && <Notice icon={Moon} text={REST_ADVICE} />}
+        <SessionRecaps />
+        {done && dayNumber < PLAN_DAYS && (
+          <TomorrowPreview content={view.content} dayNumber={dayNumber + 1} />
+        )}
+        <CatchUpOffer view={view} />
+        <ReminderOffer />
+        {!!tip && <Notice icon={Lightbulb} title="Today’s tip" text={tip} />}
+      </Deferred>
     </>
   );
 }

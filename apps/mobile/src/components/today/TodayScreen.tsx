@@ -5,6 +5,7 @@ import { OfflineReadyLine } from '@/components/clips/OfflineReadyLine';
 import { writtenDate } from '@/components/plan/planWords';
 import { ReviewLine } from '@/components/plan/ReviewLine';
 import { SessionNotices } from '@/components/session/SessionNotices';
+import { Deferred } from '@/components/shared/Deferred';
 import { QueryFallback } from '@/components/shared/QueryFallback';
 import { AppText, Screen } from '@/components/ui';
 import { useClock } from '@/lib/hooks/clock';
@@ -25,10 +26,14 @@ function PlanToday({ view }: { view: PlanView }): ReactElement {
       ) : (
         <>
           <ActiveDay view={view} done={mode === 'done'} />
-          <OfflineReadyLine view={view} />
+          <Deferred>
+            <OfflineReadyLine view={view} />
+          </Deferred>
         </>
       )}
-      <ReviewLine review={view.content.review} />
+      <Deferred>
+        <ReviewLine review={view.content.review} />
+      </Deferred>
     </>
   );
 }

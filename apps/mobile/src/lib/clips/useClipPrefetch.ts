@@ -1,7 +1,7 @@
 import { clipKeysOfDays, wantedClips, type WantedClips } from '@back-and-neck/domain';
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useConnection } from '@/lib/network/connection';
 import { useCurrentPlan, type PlanView } from '@/lib/query/useCurrentPlan';
 import { thumbnailUrl } from './addresses';
@@ -17,7 +17,8 @@ function downloadsFor(view: PlanView, wanted: WantedClips, metered: boolean): st
 
 /** Keeps the plan's clips on the phone. As a query, it retries, and runs again on each return to the app. */
 export function useClipPrefetch(): void {
-  const view = useCurrentPlan().data;
+  // The screen that shows a new plan is drawn first.
+  const view = useDeferredValue(useCurrentPlan().data, null);
   const { online, metered } = useConnection();
   const job = useMemo(() => {
     if (!view) return null;
