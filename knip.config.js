@@ -4,7 +4,12 @@ export default {
   ignoreBinaries: ['ffmpeg', 'unshare'],
   workspaces: {
     '.': {
-      entry: ['bench/server/bare-server.ts', 'scripts/import-aliases.js', 'e2e/support/shifted-clock.js'],
+      entry: [
+        'bench/server/bare-server.ts',
+        'bench/app/page/probes.ts',
+        'scripts/import-aliases.js',
+        'e2e/support/shifted-clock.js',
+      ],
     },
     'apps/api': { entry: ['src/cli.ts', 'src/modules/index.ts', '**/*.test.ts'] },
     'tools/animator': { entry: ['src/output/worker.js', '**/*.test.ts'] },

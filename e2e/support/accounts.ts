@@ -5,6 +5,7 @@ import { callerAt, signInLocally } from '../../apps/api/test/sign-in';
 import type { TestServer } from './server';
 
 export type Account = Awaited<ReturnType<typeof signInByApi>>;
+export type SignedIn = Pick<Account, 'token' | 'userId' | 'role'>;
 
 const ANSWERS: IntakeAnswers = {
   location: 'low_back',
@@ -16,7 +17,7 @@ const ANSWERS: IntakeAnswers = {
 };
 
 /** The real sign-in, without a browser. `call` throws on any refusal. */
-export async function signInByApi({ origin }: TestServer, name = 'member') {
+export async function signInByApi({ origin }: Pick<TestServer, 'origin'>, name = 'member') {
   const signedIn = await signInLocally(origin, name);
   const call = callerAt(origin, signedIn.token);
   return { ...signedIn, call, program: () => call<Program>('GET', '/program') };
@@ -24,7 +25,7 @@ export async function signInByApi({ origin }: TestServer, name = 'member') {
 
 /** A member with a plan that starts today, and a trial unless `trial` is false. */
 export async function memberWithPlan(
-  server: TestServer,
+  server: Pick<TestServer, 'origin'>,
   { name = 'member', answers = {} as Partial<IntakeAnswers>, trial = true } = {},
 ): Promise<Account> {
   const member = await signInByApi(server, name);
@@ -40,7 +41,7 @@ export async function memberWithPlan(
 }
 
 /** Opens the app as a phone does that signed in earlier. */
-export async function openAppAs(page: Page, { token, userId, role }: Account, path = '/'): Promise<void> {
+export async function openAppAs(page: Page, { token, userId, role }: SignedIn, path = '/'): Promise<void> {
   const identity = { userId, role, disclaimerAcceptedAt: '2027-03-01T08:00:00.000Z' };
   await page.goto('/health');
   await page.evaluate(

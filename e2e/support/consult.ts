@@ -11,7 +11,7 @@ export const MEMBER_NAME = 'Test Member';
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const words = (page: Page, text: string) => page.getByText(text, { exact: true });
 
-export async function newPhysio(server: TestServer): Promise<Account> {
+export async function newPhysio(server: Pick<TestServer, 'origin' | 'admin'>): Promise<Account> {
   await server.admin('make-physio', (await signInByApi(server, 'physio')).userId, PHYSIO_NAME);
   return signInByApi(server, 'physio');
 }
