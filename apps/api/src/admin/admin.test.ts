@@ -3,6 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { copyOfContent } from '../../../../packages/content/test/folders';
+import { agendaOf, memberOnTrial, offerSlot, outcomeOf } from '../../test/consult';
 import { POSTGRES_URL } from '../../test/databases';
 import { startTestServer, type TestServer } from '../../test/harness';
 import { programOf, sendIntake } from '../../test/program';
@@ -39,6 +40,15 @@ test('make-physio gives the role and the name to that account alone', async () =
   await admin('make-physio', ` ${chosen.id.toUpperCase()} `, "Test O'Physio");
   expect((await programOf(chosen)).account).toMatchObject({ role: 'physio', displayName: "Test O'Physio" });
   expect((await programOf(other)).account.role).toBe('member');
+});
+
+test('make-physio gives back the slots that the account had booked as a member', async () => {
+  const physio = await server.physio('Physio');
+  const member = await memberOnTrial(server);
+  const slot = await offerSlot(physio);
+  expect(outcomeOf(await member.post('/bookings', { slotId: slot.id }))).toBe('ok');
+  await admin('make-physio', member.id, 'Colleague');
+  expect(await agendaOf(physio)).toEqual({ bookings: [], slots: [{ ...slot, booked: false }] });
 });
 
 test('grant opens access for that many days', async () => {

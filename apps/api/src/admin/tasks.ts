@@ -52,7 +52,7 @@ export async function runAdminTask(db: Database, task: AdminTask, now: Date): Pr
     throw new OperatorError(`There is no account ${accountId}. Its owner finds the id in Profile.`);
   }
   if (task.kind === 'make-physio') {
-    await makePhysio(db, accountId, task.name);
+    await makePhysio(db, accountId, task.name, now);
     return `Account ${accountId} is now the physiotherapist ${task.name}.`;
   }
   const { expiresAt } = await grantAccess(db, accountId, task.days, now);

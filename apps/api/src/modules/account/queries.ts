@@ -2,10 +2,12 @@ import type { Account, AccountSettings } from '@back-and-neck/domain';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { users } from '../../db/schema/users';
+import { signedOut } from '../../http/refusal';
 
-/** Holds the account's row until the transaction ends. */
-export async function lockAccount(tx: Database, userId: string): Promise<Account | undefined> {
-  const [account] = await tx.select().from(users).where(eq(users.id, userId)).for('update');
+/** Makes one account's requests take turns until the transaction ends. */
+export async function lockAccount(tx: Database, userId: string): Promise<Account> {
+  const [account] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+  if (!account) throw signedOut();
   return account;
 }
 

@@ -1,12 +1,12 @@
 import { hasAccess, newBookingRefusal, slotHasStarted, type BookingRequest } from '@back-and-neck/domain';
 import type { Database } from '../../db/database';
 import { Refusal } from '../../http/refusal';
+import { lockAccount } from '../account/queries';
 import { readEntitlement } from '../entitlements/queries';
 import { holdSlot } from '../slots/queries';
 import {
   findBooking,
   insertBooking,
-  lockParty,
   openBookings,
   requireBooking,
   saveMemberName,
@@ -22,7 +22,7 @@ export function bookSlot(
   now: Date,
 ): Promise<StoredBooking> {
   return db.transaction(async (tx) => {
-    await lockParty(tx, member);
+    await lockAccount(tx, member.id);
     const alreadyTheirs = await findBooking(tx, member, { slotId });
     if (alreadyTheirs) return alreadyTheirs;
 

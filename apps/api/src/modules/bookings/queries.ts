@@ -3,7 +3,7 @@ import { and, desc, eq, gt, isNull, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { bookings } from '../../db/schema/consult';
 import { users } from '../../db/schema/users';
-import { notFound, signedOut } from '../../http/refusal';
+import { notFound } from '../../http/refusal';
 
 const LISTED_BOOKINGS = 100;
 
@@ -89,16 +89,6 @@ export function changeBooking(
     await tx.update(bookings).set(change).where(own);
     return requireBooking(tx, party, key);
   });
-}
-
-/** Makes one account's requests take turns until the transaction ends. */
-export async function lockParty(tx: Database, party: Party): Promise<void> {
-  const [user] = await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, party.id))
-    .for('no key update');
-  if (!user) throw signedOut();
 }
 
 /** False when another booking holds the slot. The unique index decides, whichever server asks. */

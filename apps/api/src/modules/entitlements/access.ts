@@ -8,7 +8,6 @@ import {
 } from '@back-and-neck/domain';
 import { localDateIn } from '../../clock';
 import type { Database } from '../../db/database';
-import { signedOut } from '../../http/refusal';
 import { lockAccount } from '../account/queries';
 import { startWaitingPlan } from '../program/queries';
 import { countEarlySeats, readEntitlement, saveEntitlement, takeEarlySeat } from './queries';
@@ -23,7 +22,6 @@ function changeAccess(
 ): Promise<Entitlement> {
   return db.transaction(async (tx) => {
     const account = await lockAccount(tx, userId);
-    if (!account) throw signedOut();
     const record = await change(await readEntitlement(tx, userId), tx);
     await saveEntitlement(tx, userId, record);
     if (hasAccess(record, now)) await startWaitingPlan(tx, userId, localDateIn(account.timezone, now));

@@ -11,7 +11,8 @@ import type { Database } from '../../db/database';
 import { bookings, slots } from '../../db/schema/consult';
 import { users } from '../../db/schema/users';
 import { notFound } from '../../http/refusal';
-import { lockParty, type Party } from '../bookings/queries';
+import { lockAccount } from '../account/queries';
+import type { Party } from '../bookings/queries';
 import { conflict } from '../bookings/refuse';
 
 const OFFERED_SLOTS_A_PHYSIO = 300;
@@ -52,7 +53,7 @@ export async function holdSlot(tx: Database, id: string): Promise<typeof slots.$
 /** Adding the same time again returns the slot, so a retry is safe. */
 export function addSlot(db: Database, physio: Party, startsAt: Instant, now: Date): Promise<ConsultSlot> {
   return db.transaction(async (tx) => {
-    await lockParty(tx, physio);
+    await lockAccount(tx, physio.id);
     const offered = await physioSlots(tx, physio, now);
     const same = offered.find((slot) => slot.startsAt === startsAt);
     if (same) return same;
