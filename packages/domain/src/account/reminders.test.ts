@@ -58,6 +58,7 @@ describe('reminders', () => {
 
   it.each<[string, Partial<Program>]>([
     ['switched off', { account: { ...program.account, reminderEnabled: false } }],
+    ["a physiotherapist's", { account: { ...program.account, role: 'physio' } }],
     ['locked', { entitlement: { ...program.entitlement, expiresAt: DAY_5.toISOString() } }],
     [
       'on hold',

@@ -21,7 +21,8 @@ export function reminderDates(program: Program, now: Date): LocalDate[] {
   const [plan] = plans;
   const startDate = plan?.startDate;
   const isOnHold = latestIntake?.outcome === 'stopped';
-  if (!plan || !startDate || !account.reminderEnabled || isOnHold || !hasAccess(entitlement, now)) return [];
+  const isWanted = account.role === 'member' && account.reminderEnabled;
+  if (!plan || !startDate || !isWanted || isOnHold || !hasAccess(entitlement, now)) return [];
 
   const standing = planStanding(plan, logs, localDateOf(now));
   if (standing.status !== 'active') return [];

@@ -15,7 +15,7 @@ import { PLAN_ID, someAnswers, someLog } from '../../../../../packages/domain/te
 import { ReminderCard } from './ReminderCard';
 import { ReminderOffer } from './ReminderOffer';
 
-jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
+jest.mock('expo-router', () => ({ router: { navigate: jest.fn(), canDismiss: () => false } }));
 
 let centre: ReturnType<typeof fakeNotificationCentre>;
 

@@ -2,6 +2,7 @@ import { problemSchema, TIME_ZONE_HEADER } from '@back-and-neck/domain';
 import { create, isAxiosError } from 'axios';
 import type * as z from 'zod';
 import { expireSignIn, useAccountStore } from '@/lib/auth/account';
+import { deviceTimeZone } from '@/lib/timeZone';
 import { SERVER_ORIGIN } from './address';
 import { ApiProblem, GENERAL_FAILURE } from './problem';
 
@@ -36,7 +37,7 @@ export async function callApi<Reply = void>(
   if (asUser && asUser !== credentials?.userId)
     throw new ApiProblem(401, 'signed_out', 'Please sign in again.');
   const headers = {
-    [TIME_ZONE_HEADER]: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    [TIME_ZONE_HEADER]: deviceTimeZone(),
     ...(credentials && { authorization: `Bearer ${credentials.token}` }),
     // Axios would call an empty body a form.
     ...(body === undefined && { 'content-type': false }),

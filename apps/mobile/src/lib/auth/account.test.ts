@@ -1,13 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { answerCalls, MEMBER } from '@test/server';
+import { waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import * as z from 'zod';
 import { callApi } from '@/lib/api/client';
 import { userKey, writeRecord } from '@/lib/storage/records';
-import { acceptDisclaimer, completeSignIn, holdSignIn, restoreSignIn, useAccountStore } from './account';
+import {
+  acceptDisclaimer,
+  completeSignIn,
+  holdSignIn,
+  onSignIn,
+  restoreSignIn,
+  useAccountStore,
+} from './account';
 import { signOut } from './signOut';
 
 const phase = () => useAccountStore.getState().phase;
+const OTHER_ID = '00000000-0000-4000-8000-0000000000bb';
 const REFUSED = { status: 401, data: { code: 'signed_out', message: 'Please sign in.' } };
 
 async function restart() {
@@ -34,6 +43,20 @@ it('ignores a token that outlived a reinstall', async () => {
   await AsyncStorage.clear();
   await restart();
   expect(phase()).toBe('welcome');
+});
+
+it('never pairs an earlier token with the next user when the keychain fails', async () => {
+  jest.mocked(SecureStore.setItemAsync).mockRejectedValueOnce(new Error('Locked'));
+  await expect(completeSignIn({ ...MEMBER, token: 'second-token', userId: OTHER_ID })).rejects.toThrow();
+  await restart();
+  expect(useAccountStore.getState().credentials).toBeNull();
+});
+
+it('loads a user once, though the shell mounts again after a crash', async () => {
+  const load = jest.fn();
+  onSignIn(load);
+  await restoreSignIn();
+  expect(load).not.toHaveBeenCalled();
 });
 
 it('sends the token and the zone, and never as another user', async () => {
@@ -73,6 +96,14 @@ it('returns to Sign in on a 401, but only once a running session lets go', async
   expect(phase()).toBe('signIn');
   await restart();
   expect(phase()).toBe('signIn');
+});
+
+it('drops the cache on a 401 too, since the account may have been deleted elsewhere', async () => {
+  const cached = userKey(MEMBER.userId, 'cache/program');
+  await writeRecord(cached, 1);
+  answerCalls({ 'GET /thing': () => REFUSED });
+  await expect(callApi('GET', '/thing')).rejects.toMatchObject({ status: 401 });
+  await waitFor(async () => expect(await AsyncStorage.getItem(cached)).toBeNull());
 });
 
 it('is not signed out by a late 401 for an earlier token', async () => {

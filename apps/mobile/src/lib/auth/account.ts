@@ -1,7 +1,15 @@
 import { instantSchema, roleSchema, type AccountRole, type Instant } from '@back-and-neck/domain';
 import * as z from 'zod';
 import { create } from 'zustand';
-import { deviceKey, readRecord, removeRecord, writeRecord } from '@/lib/storage/records';
+import {
+  deviceKey,
+  keepIfRoom,
+  readRecord,
+  removeRecord,
+  removeRecordsUnder,
+  userKey,
+  writeRecord,
+} from '@/lib/storage/records';
 import { tokenVault } from './tokenVault';
 
 export interface Credentials {
@@ -44,6 +52,10 @@ export function currentUserId(): string {
   return useAccountStore.getState().credentials?.userId ?? '';
 }
 
+function isCurrentToken(token: string): boolean {
+  return useAccountStore.getState().credentials?.token === token;
+}
+
 /** Call at the top of a module. The first screen waits for it, so load only from the phone. */
 export function onSignIn(listener: SignInListener): void {
   signInListeners.push(listener);
@@ -57,11 +69,13 @@ export function onSignOut(listener: SignOutListener): void {
 async function admit(credentials: Credentials, how: 'restored' | 'fresh'): Promise<void> {
   useAccountStore.setState({ credentials, expired: false });
   await Promise.allSettled(signInListeners.map(async (listener) => listener(credentials.userId, how)));
-  if (useAccountStore.getState().credentials === credentials) useAccountStore.setState({ phase: 'signedIn' });
+  if (isCurrentToken(credentials.token)) useAccountStore.setState({ phase: 'signedIn' });
 }
 
 /** The keychain can outlive a reinstall, so a token counts only beside the identity that was stored with it. */
 export async function restoreSignIn(): Promise<void> {
+  // The shell mounts again after a crash, and a second queue must not start beside the first.
+  if (useAccountStore.getState().phase !== 'starting') return;
   const [token, identity] = await Promise.all([
     tokenVault.read(),
     readRecord(IDENTITY_KEY, identitySchema),
@@ -80,18 +94,29 @@ export function acceptDisclaimer(): void {
 export async function completeSignIn(credentials: Credentials): Promise<void> {
   const { token, userId, role } = credentials;
   const { disclaimerAcceptedAt } = useAccountStore.getState();
+  // Whichever step fails, an earlier token never lies beside this identity.
+  await tokenVault.erase();
   await writeRecord(IDENTITY_KEY, { userId, role, disclaimerAcceptedAt });
   await tokenVault.write(token);
   await admit(credentials, 'fresh');
 }
 
-/** Forgets the token on this phone. Unsent records stay for their owner's return. */
+/** The back office can change the role of an account that is signed in. */
+export function adoptRole(userId: string, role: AccountRole): void {
+  const { credentials, disclaimerAcceptedAt } = useAccountStore.getState();
+  if (credentials?.userId !== userId || credentials.role === role) return;
+  useAccountStore.setState({ credentials: { ...credentials, role } });
+  keepIfRoom(IDENTITY_KEY, { userId, role, disclaimerAcceptedAt });
+}
+
+/** Forgets the token and the cache on this phone. Unsent records stay for their owner's return. */
 export async function endSignIn(phase: 'welcome' | 'signIn'): Promise<void> {
   const userId = currentUserId();
   useAccountStore.setState({ phase, credentials: null, expired: phase === 'signIn' });
   await Promise.allSettled([
     tokenVault.erase(),
     phase === 'welcome' && removeRecord(IDENTITY_KEY),
+    removeRecordsUnder(userKey(userId, 'cache/')),
     ...signOutListeners.map(async (listener) => listener(userId)),
   ]);
 }
@@ -103,7 +128,7 @@ function leaveIfExpired(): void {
 
 /** A late 401 for an earlier token changes nothing. */
 export function expireSignIn(refusedToken: string): void {
-  if (useAccountStore.getState().credentials?.token !== refusedToken) return;
+  if (!isCurrentToken(refusedToken)) return;
   useAccountStore.setState({ expired: true });
   leaveIfExpired();
 }

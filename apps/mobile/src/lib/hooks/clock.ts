@@ -9,12 +9,12 @@ const LONGEST_WAIT_MS = 60_000;
 
 const useClockStore = create(() => ({ now: new Date(), today: localDateOf(new Date()) }));
 
-/** Changes only at midnight, at access expiry and on return to the app, so it is no timer. */
+/** Changes only at midnight, at access expiry, after a session and on return to the app, so it is no timer. */
 export function useClock(): { now: Date; today: string } {
   return useClockStore();
 }
 
-function readClock(): void {
+export function readClock(): void {
   const now = new Date();
   useClockStore.setState({ now, today: localDateOf(now) });
 }

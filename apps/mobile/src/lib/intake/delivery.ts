@@ -4,13 +4,13 @@ import { create } from 'zustand';
 import { callApi } from '@/lib/api/client';
 import { ApiProblem } from '@/lib/api/problem';
 import { currentUserId } from '@/lib/auth/account';
+import { retryDelayMs } from '@/lib/network/backOff';
 import { useOnline } from '@/lib/network/connection';
-import { patchProgram, storePlanContent } from '@/lib/query/programCache';
+import { showInProgram, storePlanContent } from '@/lib/query/programCache';
 import { useUnsent } from '@/lib/stores/unsent';
 import { changeDraft, useIntakeDraft } from './draft';
 import { dequeueStop } from './stops';
 
-const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 60_000;
 
 export const useIntakeDelivery = create(() => ({ sending: false, failures: 0, error: null as unknown }));
@@ -29,10 +29,7 @@ async function sendIntake(userId: string, id: string, answers: unknown): Promise
   });
   if (currentUserId() !== userId) return;
   if (planContent) storePlanContent(userId, planContent);
-  // The server has the intake now, so a full disk loses nothing.
-  patchProgram((known) => ({ ...program, logs: mergeLogs(known.logs, program.logs) }), userId).catch(
-    () => undefined,
-  );
+  showInProgram(userId, (known) => ({ ...program, logs: mergeLogs(known.logs, program.logs) }));
   dequeueStop(id);
   const draft = useIntakeDraft.getState();
   if (draft.id === id && draft.stage === 'submitted') changeDraft({ stage: 'accepted' });
@@ -66,10 +63,7 @@ export function useIntakeRetries(): void {
 
   useEffect(() => {
     if (!online || !willRetry(error)) return;
-    const timer = setTimeout(
-      deliverIntakes,
-      Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS),
-    );
+    const timer = setTimeout(deliverIntakes, retryDelayMs(failures, LONGEST_RETRY_MS));
     return () => clearTimeout(timer);
   }, [online, failures, error]);
 }

@@ -10,7 +10,7 @@ import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { currentUserId, onSignIn, onSignOut } from '@/lib/auth/account';
-import { readRecord, userKey, writeRecord } from '@/lib/storage/records';
+import { keepIfRoom, readRecord, userKey } from '@/lib/storage/records';
 
 const draftSchema = z.object({
   /** Names these very answers, so that sending them twice makes one intake. Empty before the first. */
@@ -36,7 +36,7 @@ export const useIntakeDraft = create<IntakeDraft>(() => BLANK_DRAFT);
 export function changeDraft(changes: Partial<IntakeDraft>): void {
   useIntakeDraft.setState(changes);
   // With a full disk the questions still work. They only start over after a restart.
-  writeRecord(draftRecord(currentUserId()), useIntakeDraft.getState()).catch(() => undefined);
+  keepIfRoom(draftRecord(currentUserId()), useIntakeDraft.getState());
 }
 
 export function giveAnswer(answer: Partial<PartialAnswers>): void {
@@ -66,6 +66,7 @@ export function discardSpentDraft(): void {
 
 onSignIn(async (userId) => {
   const stored = await readRecord(draftRecord(userId), draftSchema);
-  useIntakeDraft.setState(stored && !isSpent(stored) ? stored : BLANK_DRAFT);
+  if (stored && isSpent(stored)) discardDraft();
+  else useIntakeDraft.setState(stored ?? BLANK_DRAFT);
 });
 onSignOut(() => useIntakeDraft.setState(BLANK_DRAFT));

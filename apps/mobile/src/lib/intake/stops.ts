@@ -1,7 +1,7 @@
 import { intakeRecordSchema, type IntakeAnswers, type IntakeRecord } from '@back-and-neck/domain';
 import * as z from 'zod';
 import { currentUserId, onSignIn } from '@/lib/auth/account';
-import { readRecord, userKey, writeRecord } from '@/lib/storage/records';
+import { keepIfRoom, readRecord, userKey } from '@/lib/storage/records';
 import { useUnsent } from '@/lib/stores/unsent';
 
 const stopsRecord = (userId: string): string => userKey(userId, 'intake/stops');
@@ -9,7 +9,7 @@ const stopsRecord = (userId: string): string => userKey(userId, 'intake/stops');
 function keepStops(stops: IntakeRecord[]): void {
   useUnsent.setState({ stops });
   // With a full disk the stop still holds the plan, and is sent, while the app stays open.
-  writeRecord(stopsRecord(currentUserId()), stops).catch(() => undefined);
+  keepIfRoom(stopsRecord(currentUserId()), stops);
 }
 
 const otherStops = (id: string): IntakeRecord[] =>

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TestProviders } from '@test/render';
 import { answerCalls, MEMBER, planContentFor, programWith } from '@test/server';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { acceptDisclaimer, completeSignIn, restoreSignIn } from '@/lib/auth/account';
+import { acceptDisclaimer, completeSignIn, restoreSignIn, useAccountStore } from '@/lib/auth/account';
 import { userKey, writeRecord } from '@/lib/storage/records';
 import { useUnsent } from '@/lib/stores/unsent';
 import { PLAN_ID, someLog } from '../../../../../packages/domain/test/builders';
@@ -24,6 +24,7 @@ async function openedPlan() {
 
 async function restart() {
   queryClient.clear();
+  useAccountStore.setState(useAccountStore.getInitialState());
   await restoreSignIn();
 }
 
@@ -52,6 +53,16 @@ it('rebuilds a damaged cache and leaves the queue alone', async () => {
   await openedPlan();
   expect(await AsyncStorage.getItem(userKey(MEMBER.userId, 'cache/program'))).toContain(PLAN_ID);
   expect(await AsyncStorage.getItem(queued)).not.toBeNull();
+});
+
+it('takes on a role that the back office gave, and has it after a restart with no connection', async () => {
+  const { account } = programWith();
+  answerCalls({ 'GET /program': () => ({ data: programWith({ account: { ...account, role: 'physio' } }) }) });
+  await completeSignIn(MEMBER);
+  answerCalls({});
+  await restart();
+  expect(useAccountStore.getState()).toMatchObject({ phase: 'signedIn', credentials: { role: 'physio' } });
+  expect(openPlan().result.current.data).toBeNull();
 });
 
 it('counts an unsent log at once, and keeps the view when a refresh brings nothing new', async () => {

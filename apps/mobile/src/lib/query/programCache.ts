@@ -1,19 +1,14 @@
 import { planContentSchema, programSchema, type PlanContent, type Program } from '@back-and-neck/domain';
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 import { callApi } from '@/lib/api/client';
-import { currentUserId, onSignIn } from '@/lib/auth/account';
-import { readRecord, userKey, writeRecord } from '@/lib/storage/records';
+import { adoptRole, currentUserId, onSignIn } from '@/lib/auth/account';
+import { keepIfRoom, readRecord, userKey, writeRecord } from '@/lib/storage/records';
 import { queryClient } from './client';
 
 const programKey = (userId: string): string[] => ['program', userId];
 const planKey = (planId: string): string[] => ['plan', planId];
 const programRecord = (userId: string): string => userKey(userId, 'cache/program');
 const planRecord = (userId: string, planId: string): string => userKey(userId, `cache/plan/${planId}`);
-
-/** The cache can be fetched again, so a full disk must not hide what the server just sent. */
-function keepIfRoom(key: string, value: unknown): void {
-  writeRecord(key, value).catch(() => undefined);
-}
 
 export function programQuery(userId: string): UseQueryOptions<Program, Error, Program, string[]> {
   return queryOptions({
@@ -22,6 +17,7 @@ export function programQuery(userId: string): UseQueryOptions<Program, Error, Pr
     queryFn: async ({ signal }) => {
       const program = await callApi('GET', '/program', { reply: programSchema, asUser: userId, signal });
       keepIfRoom(programRecord(userId), program);
+      adoptRole(userId, program.account.role);
       return program;
     },
   });
@@ -72,6 +68,11 @@ export async function patchProgram(
   const program = queryClient.setQueryData<Program>(queryKey, (known) => known && change(known));
   if (wasReading) void queryClient.invalidateQueries({ queryKey });
   if (program) await writeRecord(programRecord(userId), program);
+}
+
+/** The same, for a change that only the server has to keep: a full disk is then no failure. */
+export function showInProgram(userId: string, change: (program: Program) => Program): void {
+  patchProgram(change, userId).catch(() => undefined);
 }
 
 async function openFromCache(userId: string): Promise<void> {

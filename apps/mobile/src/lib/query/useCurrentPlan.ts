@@ -33,7 +33,9 @@ export function holdOf({ latestIntake }: Program): StopAdvice | null {
 export function useCurrentPlan(earlierPlanId?: string): Loadable<PlanView | null> {
   const programQuery = useProgram();
   const program = programQuery.data;
-  const plan = program?.plans.find(({ id }) => id === earlierPlanId) ?? program?.plans[0];
+  // A physiotherapist who was once a member has no plan to follow.
+  const plans = program?.account.role === 'member' ? program.plans : [];
+  const plan = plans.find(({ id }) => id === earlierPlanId) ?? plans[0];
   const contentQuery = usePlanContent(plan?.id);
   const content = contentQuery.data;
   const { now, today } = useClock();

@@ -6,9 +6,16 @@ import { useClock } from '@/lib/hooks/clock';
 import { useProgram } from '@/lib/query/useProgram';
 import { reportCrash } from '@/lib/services/crash/crashReports';
 import { pushService } from '@/lib/services/push/pushService';
+import { deviceTimeZone } from '@/lib/timeZone';
 import { usePushPermission } from './usePushPermission';
 
 onSignOut(pushService.cancelAll);
+
+/** Navigating alone would put a second Today on top of an open player. */
+function openToday(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
+}
 
 /** Keeps the phone's reminders true to the program. `useClock` changes on each return to the app. */
 export function useReminderSchedule(): void {
@@ -19,9 +26,8 @@ export function useReminderSchedule(): void {
   useEffect(() => {
     if (!program || !permission) return;
     const dates = permission === 'granted' ? reminderDates(program, new Date()) : [];
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-    pushService.scheduleDaily(program.account.reminderSlot, timeZone, dates).catch(reportCrash);
+    pushService.scheduleDaily(program.account.reminderSlot, deviceTimeZone(), dates).catch(reportCrash);
   }, [program, permission, lastLook]);
 
-  useEffect(() => pushService.onTap(() => router.navigate('/')), []);
+  useEffect(() => pushService.onTap(openToday), []);
 }

@@ -5,8 +5,8 @@ import { callApi } from '@/lib/api/client';
 import { messageOf } from '@/lib/api/problem';
 import { useUserId } from '@/lib/auth/account';
 import { queryClient } from '@/lib/query/client';
-import { patchProgram } from '@/lib/query/programCache';
-import { readRecord, userKey, writeRecord } from '@/lib/storage/records';
+import { showInProgram } from '@/lib/query/programCache';
+import { keepIfRoom, readRecord, userKey } from '@/lib/storage/records';
 import { askPushPermission } from './usePushPermission';
 
 interface ReminderSettings {
@@ -27,7 +27,7 @@ export function useRemindersDecided(): boolean | undefined {
 export function markRemindersDecided(userId: string): void {
   queryClient.setQueryData([decidedKey(userId)], true);
   // On a full disk the offer shows once more, which does no harm.
-  writeRecord(decidedKey(userId), true).catch(() => undefined);
+  keepIfRoom(decidedKey(userId), true);
 }
 
 /** The wish is saved even when permission is denied, so that allowing it in Settings is all that is left. */
@@ -43,7 +43,7 @@ export function useReminderSettings(onSaved?: (isBlocked: boolean) => void): Rem
         asUser: userId,
       });
       markRemindersDecided(userId);
-      await patchProgram((program) => ({ ...program, account }), userId);
+      showInProgram(userId, (program) => ({ ...program, account }));
       return isBlocked;
     },
     onSuccess: onSaved,

@@ -45,6 +45,11 @@ export function writeRecord(key: string, data: unknown): Promise<void> {
   return AsyncStorage.setItem(key, JSON.stringify({ version: RECORD_VERSION, data }));
 }
 
+/** For what can be fetched or asked again, so that a full disk stops nothing. */
+export function keepIfRoom(key: string, data: unknown): void {
+  writeRecord(key, data).catch(() => undefined);
+}
+
 export function removeRecord(key: string): Promise<void> {
   return AsyncStorage.removeItem(key);
 }

@@ -15,6 +15,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { afterNextFrame } from '@/lib/afterNextFrame';
 import { onSignOut } from '@/lib/auth/account';
+import { readClock } from '@/lib/hooks/clock';
 import { forgetPlace, saveStep } from './savedPlace';
 
 export interface PendingOffer extends EasierOffer {
@@ -99,6 +100,8 @@ export async function saveRating(pain: number | null): Promise<boolean> {
 export function closePlayer(): void {
   tellPlayer('pause');
   usePlayer.setState(CLOSED);
+  // Whether it may be resumed goes by the time now, not the time when the app was opened.
+  readClock();
 }
 
 onSignOut(() => usePlayer.setState(CLOSED));

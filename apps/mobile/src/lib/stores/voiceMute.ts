@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { create } from 'zustand';
 import { onSignIn } from '@/lib/auth/account';
 import { hush } from '@/lib/services/voice';
-import { deviceKey, readRecord, writeRecord } from '@/lib/storage/records';
+import { deviceKey, keepIfRoom, readRecord } from '@/lib/storage/records';
 
 const MUTE_KEY = deviceKey('voice-muted');
 
@@ -13,7 +13,7 @@ export function toggleVoice(): void {
   useVoiceMute.setState({ muted });
   hush();
   // On a full disk the choice lasts until the app closes.
-  writeRecord(MUTE_KEY, muted).catch(() => {});
+  keepIfRoom(MUTE_KEY, muted);
 }
 
 onSignIn(async () => useVoiceMute.setState({ muted: (await readRecord(MUTE_KEY, z.boolean())) ?? false }));

@@ -1,6 +1,6 @@
 import { entitlementSchema, type Entitlement, type PurchaseReport } from '@back-and-neck/domain';
 import { callApi } from '@/lib/api/client';
-import { patchProgram, refreshProgram } from '@/lib/query/programCache';
+import { refreshProgram, showInProgram } from '@/lib/query/programCache';
 
 export async function recordPurchase(userId: string, report: PurchaseReport): Promise<Entitlement> {
   const entitlement = await callApi('POST', '/entitlements/record', {
@@ -9,11 +9,10 @@ export async function recordPurchase(userId: string, report: PurchaseReport): Pr
     asUser: userId,
   });
   let wasWaiting = false;
-  // The server has it, so a full disk is no failed purchase.
-  await patchProgram((program) => {
+  showInProgram(userId, (program) => {
     wasWaiting = program.plans[0]?.startDate === null;
     return { ...program, entitlement };
-  }, userId).catch(() => undefined);
+  });
   if (wasWaiting) void refreshProgram();
   return entitlement;
 }

@@ -1,6 +1,9 @@
 import { mergeLogs, supersedes, type SessionLog } from '@back-and-neck/domain';
+import { retryDelayMs } from '../network/backOff';
 import { recordName, type QueueRecord, type QueueStorage } from './queueRecords';
-import { outcomeOfStatus, retryDelayMs, type SendOutcome } from './sendOutcome';
+import { outcomeOfStatus, type SendOutcome } from './sendOutcome';
+
+const LONGEST_RETRY_MS = 5 * 60_000;
 
 export interface QueueStatus {
   /** Safe on the phone and not yet sent, oldest first. These count on screen. */
@@ -112,7 +115,10 @@ export class LogQueue {
     this.flushing = null;
     this.failures = allWent ? 0 : this.failures + 1;
     if (allWent || this.stopped) return;
-    this.cancelRetry = this.ports.schedule(() => void this.flush(), retryDelayMs(this.failures));
+    this.cancelRetry = this.ports.schedule(
+      () => void this.flush(),
+      retryDelayMs(this.failures, LONGEST_RETRY_MS),
+    );
   }
 
   private async sendEach(): Promise<boolean> {

@@ -14,10 +14,3 @@ export function outcomeOfStatus(status: number | null): SendOutcome {
   if (status !== null && REFUSALS.includes(status)) return 'rejected';
   return status !== null && status >= 500 ? 'failed' : 'blocked';
 }
-
-const FIRST_RETRY_MS = 2_000;
-const LONGEST_RETRY_MS = 5 * 60_000;
-
-export function retryDelayMs(failures: number): number {
-  return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
-}

@@ -1,4 +1,5 @@
 import type { CallSignal } from '@back-and-neck/domain';
+import { takeTurns } from '@/lib/turns';
 import { rtc } from './rtc';
 
 export type LinkSignal = Extract<CallSignal, { type: 'offer' | 'answer' | 'candidate' }>;
@@ -24,11 +25,11 @@ export interface PeerLink {
 export function openPeerLink({ linkId, iceServers, ownStream, send, onChange }: LinkOptions): PeerLink {
   const peer = rtc.createPeer(iceServers);
   let otherStream: MediaStream | null = null;
-  let turn = Promise.resolve();
+  const takeTurn = takeTurns();
 
   // In turn, so candidates wait for the description before them. A link with a failed step times out.
   function inTurn(step: () => Promise<void>): void {
-    turn = turn.then(step).catch(() => undefined);
+    takeTurn(step).catch(() => undefined);
   }
 
   /** Sent before it is set, because setting it starts the candidates. */

@@ -1,12 +1,13 @@
 import { reminderMoment } from '@back-and-neck/domain';
 import * as Notifications from 'expo-notifications';
+import { takeTurns } from '@/lib/turns';
 import type { PushService } from './types';
 
 const CHANNEL_ID = 'reminders';
 // It shows on the lock screen, so it says nothing about anybody's health.
 const CONTENT = { title: 'A few minutes for you', body: "Today's session is ready when you are." };
 
-let lastRun: Promise<unknown> = Promise.resolve();
+const inTurn = takeTurns();
 
 async function keepOnly(wanted: Map<string, Date>): Promise<void> {
   const scheduled = (await Notifications.getAllScheduledNotificationsAsync()).map(
@@ -27,9 +28,7 @@ async function keepOnly(wanted: Map<string, Date>): Promise<void> {
 
 /** One run at a time, so that a slow run can't bring back what a later one cancelled. */
 function reconcile(wanted: Map<string, Date>): Promise<void> {
-  const run = lastRun.then(() => keepOnly(wanted));
-  lastRun = Promise.allSettled([run]);
-  return run;
+  return inTurn(() => keepOnly(wanted));
 }
 
 /** A daily trigger can't skip a done day, so each date gets a trigger of its own. */
