@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import palette from './src/constants/palette.json';
 
 const APP_ID = process.env.APP_ID ?? 'app.backandneck';
@@ -45,4 +46,8 @@ const appConfig: ExpoConfig = {
   experiments: { typedRoutes: true },
 };
 
-export default appConfig;
+// expo-notifications adds Apple's push entitlement, which local reminders do not need.
+export default withEntitlementsPlist(appConfig, (config) => {
+  delete config.modResults['aps-environment'];
+  return config;
+});

@@ -57,5 +57,6 @@ if (Platform.OS === 'android') {
     });
     expect(plist).toContain(`<string>${APP_SCHEME}</string>`);
     expect(plist).not.toContain('UIBackgroundModes');
+    expect(generated('BackNeck/BackNeck.entitlements')).not.toContain('aps-environment');
   });
 }

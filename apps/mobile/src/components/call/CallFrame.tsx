@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, GradientPanel } from '@/components/ui';
+import { AppText, GradientPanel, useAnnouncement } from '@/components/ui';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 
 interface CallFrameProps {
@@ -27,6 +27,7 @@ export function CallFrame({
   children,
 }: CallFrameProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  useAnnouncement(status);
   return (
     <View role="main" className="flex-1 bg-ink" style={{ paddingTop: top, paddingBottom: bottom }}>
       <StatusBar style={top > 0 ? 'light' : 'dark'} />

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
-import { FocusedHeading } from '@/components/shared/FocusedHeading';
-import { AppText, GradientHeader } from '@/components/ui';
+import { AppText, FocusedHeading, GradientHeader } from '@/components/ui';
 import { MARK } from '@/constants/mark';
 import { PALETTE } from '@/constants/tokens';
 

@@ -31,7 +31,7 @@ export interface QuestionProps {
 const LOCATION_DETAILS = {
   low_back: 'Between the ribs and the hips',
   neck: 'From the skull to the shoulders',
-  both: 'Every session works on the two',
+  both: 'Every session covers both',
 };
 
 const DURATION_LOOKS = {
@@ -68,6 +68,7 @@ export function LocationQuestion({ title, answers }: QuestionProps): ReactElemen
           detail={LOCATION_DETAILS[location]}
           leading={<BodyPicture location={location} />}
           checked={answers.location === location}
+          movesOn
           onPress={() => answerAndMoveOn({ location })}
         />
       ))}
@@ -86,6 +87,7 @@ export function DurationQuestion({ title, answers }: QuestionProps): ReactElemen
           detail={DURATION_LOOKS[duration].detail}
           leading={<IconTile icon={DURATION_LOOKS[duration].icon} />}
           checked={answers.duration === duration}
+          movesOn
           onPress={() => answerAndMoveOn({ duration })}
         />
       ))}

@@ -3,8 +3,16 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FocusedHeading } from '@/components/shared/FocusedHeading';
-import { AppText, Button, GradientHeader, IconButton, Notice, ProgressBar, Screen } from '@/components/ui';
+import {
+  AppText,
+  Button,
+  FocusedHeading,
+  GradientHeader,
+  IconButton,
+  Notice,
+  ProgressBar,
+  Screen,
+} from '@/components/ui';
 import { messageOf } from '@/lib/api/problem';
 import { signOut } from '@/lib/auth/signOut';
 import { useIntakeDelivery, willRetry } from '@/lib/intake/delivery';
@@ -51,13 +59,13 @@ export function QuestionScreen({ onLeave }: { onLeave: () => void }): ReactEleme
   const footer = (
     <View className="flex-row flex-wrap gap-2">
       {position > 1 && (
-        <Button label="Back" variant="secondary" className="grow basis-[5rem]" onPress={stepBack} />
+        <Button label="Back" variant="secondary" className="grow basis-[3.5rem]" onPress={stepBack} />
       )}
       <Button
         label={position === INTAKE_STEPS.length ? 'Create my plan' : 'Next'}
         disabled={!isAnswered(answers, step)}
         busy={submitted && sending}
-        className="grow-[3] basis-[6rem]"
+        className="grow-[3] basis-[5rem]"
         onPress={stepForward}
       />
     </View>

@@ -1,8 +1,7 @@
 import type { StopAdvice } from '@back-and-neck/domain';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
-import { FocusedHeading } from '@/components/shared/FocusedHeading';
-import { AppText, Button, IconTile, Screen } from '@/components/ui';
+import { AppText, Button, FocusedHeading, IconTile, Screen } from '@/components/ui';
 import { stepBack } from '@/lib/intake/steps';
 import { useProgram } from '@/lib/query/useProgram';
 import { StopAdviceNotice } from './StopAdviceNotice';

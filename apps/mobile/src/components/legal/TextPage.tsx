@@ -18,7 +18,12 @@ export function TextPage({
   sections: Record<string, string>;
 }): ReactElement {
   return (
-    <Screen white title={title} leading={<IconButton label="Back" icon={ChevronLeft} onPress={goBack} />}>
+    <Screen
+      white
+      takesFocus
+      title={title}
+      leading={<IconButton label="Back" icon={ChevronLeft} onPress={goBack} />}
+    >
       {Object.entries(sections).map(([heading, text]) => (
         <View key={heading} className="gap-1 pb-2">
           <AppText variant="section" heading={2}>

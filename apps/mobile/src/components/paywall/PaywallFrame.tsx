@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { PlanIntro } from '@/components/plan/PlanIntro';
-import { IconButton, Screen } from '@/components/ui';
+import { Screen } from '@/components/ui';
 import { useCurrentPlan } from '@/lib/query/useCurrentPlan';
+import { PlanHero } from './PlanHero';
+import { PlanReasons } from './PlanReasons';
 
 export function leaveForToday(): void {
   router.dismissTo('/');
@@ -19,12 +19,8 @@ export function PaywallFrame({
 }): ReactElement {
   const view = useCurrentPlan().data;
   return (
-    <Screen
-      title={view?.plan.startDate ? 'Keep moving' : 'Your plan is ready'}
-      trailing={<IconButton label="Close" icon={X} color="muted" onPress={leaveForToday} />}
-      footer={footer}
-    >
-      {view && <PlanIntro view={view} />}
+    <Screen hero={<PlanHero view={view} onClose={leaveForToday} />} footer={footer}>
+      {view && <PlanReasons plan={view.plan} />}
       {children}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { TRIAL_DAYS, type StoreProduct } from '@back-and-neck/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import { LegalLinks } from '@/components/legal/LegalLinks';
+import { ReviewLine } from '@/components/plan/ReviewLine';
 import { AppText, Button } from '@/components/ui';
 import { useCurrentPlan } from '@/lib/query/useCurrentPlan';
 import { useOffer, usePurchase } from '@/lib/subscription/usePurchase';
@@ -18,7 +19,8 @@ export function PaywallScreen(): ReactElement {
   const offer = offerQuery.data;
   const chosen = offer?.products.find(({ product }) => product === picked) ?? offer?.products[0];
 
-  const unlocked = useCurrentPlan().data?.unlocked;
+  const view = useCurrentPlan().data;
+  const unlocked = view?.unlocked;
   useEffect(() => {
     if (unlocked) leaveForToday();
   }, [unlocked]);
@@ -63,6 +65,7 @@ export function PaywallScreen(): ReactElement {
         busy={pending === 'restore'}
         onPress={() => run({ kind: 'restore' })}
       />
+      {view && <ReviewLine review={view.content.review} />}
       <LegalLinks />
     </PaywallFrame>
   );

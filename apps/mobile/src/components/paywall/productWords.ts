@@ -5,7 +5,7 @@ export const PRODUCT_WORDS: Record<StoreProduct, { name: string; period: string;
   monthly_early: {
     name: 'Monthly',
     period: 'month',
-    detail: 'Early member price, yours for as long as you stay subscribed',
+    detail: 'Early member price, kept while you subscribe',
   },
   monthly_standard: { name: 'Monthly', period: 'month', detail: 'Billed every month' },
   annual: { name: 'Annual', period: 'year', detail: 'Billed once a year' },

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -5,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useRetake } from '@/components/intake/useRetake';
 import { QueryFallback } from '@/components/shared/QueryFallback';
 import { AppText, Card, EmptyState, IconButton, ListRow, Screen } from '@/components/ui';
+import { useHardwareBack } from '@/lib/hooks/useHardwareBack';
 import { useCurrentPlan } from '@/lib/query/useCurrentPlan';
 import { PlanGrid } from './PlanGrid';
 import { planDates, planName } from './planWords';
@@ -28,6 +30,11 @@ export function PlanScreen(): ReactElement {
   const earlierPlans = earlierPlanId
     ? []
     : (view?.program.plans.slice(1).filter((plan) => plan.startDate) ?? []);
+  const showsEarlierPlan = useIsFocused() && !!earlierPlanId;
+  useHardwareBack(() => {
+    if (showsEarlierPlan) setEarlierPlanId(undefined);
+    return showsEarlierPlan;
+  });
   const wayBack = (
     <IconButton label="Back to your plan" icon={ArrowLeft} onPress={() => setEarlierPlanId(undefined)} />
   );
@@ -35,6 +42,7 @@ export function PlanScreen(): ReactElement {
   return (
     <Screen
       title={earlierPlanId ? 'Earlier plan' : 'Plan'}
+      takesFocus={!!earlierPlanId}
       leading={earlierPlanId && wayBack}
       scrolls={!view}
     >

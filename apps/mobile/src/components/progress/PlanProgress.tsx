@@ -35,6 +35,9 @@ export function PlanProgress({ plan, logs }: PlanProgressProps): ReactElement {
           )}
         </View>
         <WeekBars weeks={weeks} highlightedWeek={latestRated?.week} />
+        <AppText variant="caption" color="muted" className="text-center">
+          Each week’s average pain, and its sessions done
+        </AppText>
       </Card>
       <View className="flex-row flex-wrap gap-2">
         <StatTile value={`${plan.answers.intensity}`} label="pain at intake" />

@@ -21,7 +21,11 @@ function Bar({ figures, highlighted }: { figures: WeekFigures; highlighted: bool
   return (
     <View accessible role="img" aria-label={describeWeek(figures)} className="flex-1 items-center">
       <View style={PLOT} className="w-full items-center justify-end px-1">
-        <AppText variant="row" color={averagePain === null ? 'muted' : 'ink'} className="bg-white px-1">
+        <AppText
+          variant="row"
+          color={averagePain === null ? 'muted' : 'ink'}
+          className={averagePain === null ? '' : 'bg-white px-1'}
+        >
           {averagePain?.toFixed(1) ?? '–'}
         </AppText>
         {averagePain !== null && (

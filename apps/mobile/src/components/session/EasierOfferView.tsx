@@ -21,6 +21,7 @@ export function EasierOfferView({ offer }: { offer: PendingOffer }): ReactElemen
   return (
     <Screen
       title="Go easier today?"
+      takesFocus
       trailing={<IconButton label="Close" icon={X} onPress={returnToToday} />}
       footer={
         <>

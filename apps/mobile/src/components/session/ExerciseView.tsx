@@ -1,17 +1,19 @@
-import { currentBeat, exerciseAt, suggestsHelp } from '@back-and-neck/domain';
+import { currentBeat, suggestsHelp } from '@back-and-neck/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { AppText, Button, IconButton, Screen } from '@/components/ui';
+import { Button, IconButton, Screen } from '@/components/ui';
 import { keepScreenOn } from '@/lib/services/wakeLock';
 import { easeExercise, tellPlayer } from '@/lib/stores/player';
+import { EasierBadge } from './EasierBadge';
 import { ExerciseNotes } from './ExerciseNotes';
 import { MistakePanel } from './MistakePanel';
 import { PainAdvice } from './PainAdvice';
 import { PlayerBar } from './PlayerBar';
 import { SessionClip } from './SessionClip';
 import { TimerPanel } from './TimerPanel';
+import { usePlayerLayout } from './usePlayerLayout';
 import { useSession } from './useSession';
 
 function MainButtons(): ReactElement {
@@ -24,19 +26,16 @@ function MainButtons(): ReactElement {
 }
 
 export function ExerciseView(): ReactElement {
-  const { beats, showingMistake, gettingReady, advises, upNext } = useSession((session, library) => ({
+  const { beats, showingMistake, gettingReady, advises } = useSession((session, library) => ({
     beats: session.beats,
     showingMistake: session.showingMistake,
     gettingReady: currentBeat(session).kind === 'ready',
     advises:
       session.notice?.kind === 'skipped' || (session.notice?.kind === 'eased' && suggestsHelp(session.log)),
-    upNext:
-      session.index + 1 < session.exerciseIds.length
-        ? `Next: ${exerciseAt(session, library, session.index + 1).title}`
-        : 'This is the last exercise',
   }));
   // Advice leads while the member gets ready, then makes room for the timer.
   const adviceLeads = advises && gettingReady && !showingMistake;
+  const { short } = usePlayerLayout();
   const scroller = useRef<ScrollView>(null);
   useEffect(() => keepScreenOn(), []);
   // Nobody is there to scroll, so each new clip must come into view by itself.
@@ -45,14 +44,17 @@ export function ExerciseView(): ReactElement {
   return (
     <Screen scrolls={false} footer={<MainButtons />}>
       <PlayerBar />
-      <ScrollView ref={scroller} tabIndex={0} contentContainerClassName="pb-gutter">
+      <ScrollView ref={scroller} tabIndex={0} contentContainerClassName="grow pb-2">
         {adviceLeads && (
           <View className="px-gutter pt-gutter">
             <PainAdvice />
           </View>
         )}
-        <SessionClip crowded={adviceLeads} />
-        <View className="gap-3 px-gutter">
+        <View>
+          <SessionClip crowded={adviceLeads} />
+          <EasierBadge />
+        </View>
+        <View className={`grow px-gutter ${short ? 'gap-2' : 'gap-3'}`}>
           {showingMistake ? <MistakePanel /> : <TimerPanel />}
           <View className="flex-row items-center gap-3">
             <IconButton
@@ -69,9 +71,6 @@ export function ExerciseView(): ReactElement {
               onPress={() => tellPlayer(showingMistake ? 'closeMistake' : 'showMistake')}
             />
           </View>
-          <AppText variant="section" color="muted" className="text-center">
-            {upNext}
-          </AppText>
           {advises && !adviceLeads && <PainAdvice quietly />}
           <ExerciseNotes />
         </View>

@@ -10,13 +10,20 @@ export function LeaveSheet({ onClose }: { onClose: () => void }): ReactElement {
   };
   return (
     <Sheet title="Stop for now?" onClose={onClose}>
-      <AppText>
-        Finish later, and Today keeps your place. End the session, and we ask about your pain. Either way the
-        day stays open.
-      </AppText>
-      <Button label="Keep going" onPress={closeThen(() => tellPlayer('resume'))} />
-      <Button label="Finish later" variant="secondary" onPress={closeThen(returnToToday)} />
-      <Button label="End session" variant="danger" onPress={closeThen(() => tellPlayer('end'))} />
+      <AppText color="muted">If you stop, the day stays open.</AppText>
+      <Button label="Keep going" large onPress={closeThen(() => tellPlayer('resume'))} />
+      <Button
+        label="Finish later"
+        detail="We keep your place"
+        variant="secondary"
+        onPress={closeThen(returnToToday)}
+      />
+      <Button
+        label="End session"
+        detail="Rate your pain, and rest"
+        variant="danger"
+        onPress={closeThen(() => tellPlayer('end'))}
+      />
     </Sheet>
   );
 }

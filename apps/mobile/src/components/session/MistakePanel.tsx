@@ -1,12 +1,13 @@
 import { describeCountdown, exerciseAt, secondsLeft } from '@back-and-neck/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui';
+import { AppText, useAnnouncement } from '@/components/ui';
 import { useSession } from './useSession';
 
 export function MistakePanel(): ReactElement {
   const { mistake, fix } = useSession(exerciseAt);
   const seconds = useSession(secondsLeft);
+  useAnnouncement(`Avoid this. ${mistake} Instead: ${fix}`);
   return (
     <View
       role="alert"

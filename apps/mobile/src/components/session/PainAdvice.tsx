@@ -5,9 +5,6 @@ import { Button, Notice } from '@/components/ui';
 import { goToConsult } from './exits';
 import { useSession } from './useSession';
 
-export const STOP_SIGNS =
-  'Stop altogether and see a doctor if you notice dizziness, new numbness or weakness, or pain spreading down an arm or a leg.';
-
 /** What to do after a skip or a third "It hurts". It never waits for a touch, and `quietly` it is not announced. */
 export function PainAdvice({ quietly }: { quietly?: boolean }): ReactElement | null {
   const { skipped, needsHelp, exercising } = useSession(({ notice, log, stage }, library) => ({
@@ -18,7 +15,7 @@ export function PainAdvice({ quietly }: { quietly?: boolean }): ReactElement | n
   if (!skipped && !needsHelp) return null;
   const skipTitle = skipped && `We skipped ${skipped}`;
   const text = needsHelp
-    ? 'It has hurt several times today, and it is fine to stop. Please book a consultation or see a doctor.'
+    ? `It has hurt several times today${exercising ? ', and it is fine to stop' : ''}. Please book a consultation or see a doctor.`
     : 'It has no easier version. Rest, breathe slowly, and carry on only if the pain settles.';
   return (
     <Notice

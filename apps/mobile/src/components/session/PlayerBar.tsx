@@ -3,10 +3,13 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, IconButton } from '@/components/ui';
+import { AppText, IconButton, useFocusOnArrival } from '@/components/ui';
+import { useHardwareBack } from '@/lib/hooks/useHardwareBack';
 import { tellPlayer } from '@/lib/stores/player';
 import { toggleVoice, useVoiceMute } from '@/lib/stores/voiceMute';
 import { LeaveSheet } from './LeaveSheet';
+import { UpNext } from './UpNext';
+import { usePlayerLayout } from './usePlayerLayout';
 import { useSession } from './useSession';
 
 function stepFill(step: number, current: number): string {
@@ -18,17 +21,24 @@ export function PlayerBar(): ReactElement {
   const { index, exerciseIds } = useSession(({ index, exerciseIds }) => ({ index, exerciseIds }));
   const muted = useVoiceMute((voice) => voice.muted);
   const [leaving, setLeaving] = useState(false);
+  const { short } = usePlayerLayout();
+  const place = useFocusOnArrival();
 
-  function askAboutLeaving(): void {
+  function askAboutLeaving(): boolean {
     tellPlayer('pause');
     setLeaving(true);
+    return true;
   }
+  useHardwareBack(askAboutLeaving);
 
   return (
     <View className="bg-white pb-2">
       <View className="flex-row items-center justify-between px-1 pt-1">
         <IconButton label="Leave session" icon={X} onPress={askAboutLeaving} />
-        <AppText variant="section">{`${index + 1} of ${exerciseIds.length}`}</AppText>
+        <View className="flex-1 items-center">
+          <AppText ref={place} variant="section">{`${index + 1} of ${exerciseIds.length}`}</AppText>
+          {short && <UpNext brief />}
+        </View>
         <IconButton
           label={muted ? 'Unmute spoken cues' : 'Mute spoken cues'}
           icon={muted ? VolumeX : Volume2}

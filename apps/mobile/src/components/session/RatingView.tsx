@@ -1,9 +1,8 @@
 import { STOP_INTENSITY } from '@back-and-neck/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { FocusedHeading } from '@/components/shared/FocusedHeading';
 import { PainScale } from '@/components/shared/PainScale';
-import { AppText, Button, GradientHeader, Screen } from '@/components/ui';
+import { AppText, Button, FocusedHeading, GradientHeader, Screen, toast } from '@/components/ui';
 import { saveRating } from '@/lib/stores/player';
 import { useQueueTrouble } from '@/lib/sync/sessionLogs';
 import { DoctorAdvice } from './DoctorAdvice';
@@ -12,11 +11,16 @@ import { FullDiskNotice } from './FullDiskNotice';
 import { PainAdvice } from './PainAdvice';
 import { useSession } from './useSession';
 
+function leaveSaved(): void {
+  returnToToday();
+  toast('Session saved');
+}
+
 export function RatingView(): ReactElement {
   const { dayNumber, finishedAt, painAfter } = useSession((session) => session.log);
   const [pain, setPain] = useState(painAfter);
   const unsaved = useQueueTrouble((trouble) => trouble.unsaved > 0);
-  const saving = useMutation({ mutationFn: saveRating, onSuccess: (safe) => safe && returnToToday() });
+  const saving = useMutation({ mutationFn: saveRating, onSuccess: (safe) => safe && leaveSaved() });
   const failed = saving.data === false;
 
   return (

@@ -1,17 +1,16 @@
 import { useEffect, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ClipStage } from '@/components/clips/ClipStage';
 import { NumberedSteps } from '@/components/shared/NumberedSteps';
 import { AppText } from '@/components/ui';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { tellPlayer } from '@/lib/stores/player';
 import { clipOnStage, clipsAtHand } from './sessionClips';
+import { usePlayerLayout } from './usePlayerLayout';
 import { useSession } from './useSession';
 
-/** The bars, the timer and one row of buttons. On a short screen the clip gives way to them. */
-const CONTROLS_HEIGHT = 400;
 const ADVICE_HEIGHT = 240;
-const SMALLEST_CLIP_HEIGHT = 150;
+const SMALLEST_CLIP_HEIGHT = 140;
 const MISTAKE_READING_MS = 10_000;
 
 const closeMistake = (): void => tellPlayer('closeMistake');
@@ -34,7 +33,7 @@ export function SessionClip({ crowded }: { crowded: boolean }): ReactElement {
     leads: true,
   });
   const preload = useSession(clipsAtHand);
-  const room = useWindowDimensions().height - CONTROLS_HEIGHT - (crowded ? ADVICE_HEIGHT : 0);
+  const room = usePlayerLayout().roomForClip - (crowded ? ADVICE_HEIGHT : 0);
 
   return (
     <View style={{ maxWidth: (Math.max(room, SMALLEST_CLIP_HEIGHT) * 4) / 3 }} className="w-full self-center">

@@ -8,8 +8,8 @@ import {
   type Recap,
 } from '@back-and-neck/domain';
 import type { LucideIcon } from 'lucide-react-native';
+import Activity from 'lucide-react-native/icons/activity';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -64,8 +64,8 @@ export function SessionRecaps(): ReactElement | null {
     <>
       {latest && (
         <RecapCard
-          icon={CircleCheck}
-          tone="success"
+          icon={Activity}
+          tone="info"
           title={`Your day ${latest.dayNumber} session`}
           lines={[
             sessionSummary(latest),

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AccessibilityInfo, AppState, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native';
 import { renderOnPhone } from '@test/render';
 import { answerCalls, MEMBER, planContentFor, programWith } from '@test/server';
 import { haptics, keepAwake, speech } from '@test/sessionDevices';
@@ -93,7 +93,7 @@ it('has the easier clip loaded before it hurts, and swaps to that very player', 
   await press('It hurts');
   expect(preloaded.playing).toBe(true);
   await wait(A_FRAME_MS);
-  expect(screen.getByText('This is an easier version')).toBeOnTheScreen();
+  expect(screen.getByText('Easier version')).toBeOnTheScreen();
   expect(screen.getByText(/dizziness, new numbness or weakness/)).toBeOnTheScreen();
 });
 
@@ -154,4 +154,14 @@ it('stays open through a 401, and keeps the log and the place when the member th
   await completeSignIn(MEMBER);
   expect(useUnsent.getState().logs).toMatchObject([{ activeSeconds: 70 }]);
   expect(useSavedPlace.getState().place).toMatchObject({ index: 1 });
+});
+
+it('pauses and asks when Android’s back button is pressed', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await press('Next');
+  act(() => expect((listen.mock.lastCall![1] as () => boolean)()).toBe(true));
+  const before = timer();
+  await wait(3000);
+  expect(screen.getByText('Stop for now?')).toBeOnTheScreen();
+  expect(timer()).toBe(before);
 });

@@ -11,9 +11,9 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, GradientPanel } from '@/components/ui';
 import { TimerRing } from './TimerRing';
+import { usePlayerLayout } from './usePlayerLayout';
 import { useSession } from './useSession';
 
-const NARROW_WIDTH = 360;
 /** With larger text the words need more than this, and go under the ring. */
 const WORDS_WIDTH = 128;
 
@@ -28,7 +28,7 @@ const POSITION_PROMPTS: Record<BodyPosition, string> = {
 };
 
 function guidance({ kind }: Beat, exercise: Exercise): string {
-  if (kind === 'ready') return `${POSITION_PROMPTS[exercise.position]} ${describeDose(exercise)}.`;
+  if (kind === 'ready') return `${POSITION_PROMPTS[exercise.position]}\n${describeDose(exercise)}`;
   if (kind === 'switch') return 'Now the right side.';
   return kind === 'rest' ? 'Breathe easily.' : exercise.cue;
 }
@@ -39,23 +39,23 @@ export function TimerPanel(): ReactElement {
     beat: currentBeat(session),
     paused: session.paused,
   }));
-  const { width, fontScale } = useWindowDimensions();
-  const narrow = width < NARROW_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const { narrow, ringSize } = usePlayerLayout();
 
   return (
     <GradientPanel className="flex-row flex-wrap items-center justify-center gap-gutter rounded-xl p-gutter shadow-raised">
-      <TimerRing size={narrow ? 108 : 136} />
+      <TimerRing size={ringSize} />
       <View style={{ flexBasis: WORDS_WIDTH * fontScale }} className="min-w-[8rem] shrink grow">
         <View aria-live="polite" className="gap-0.5">
-          <AppText variant="title" color="white" heading={1}>
+          <AppText variant={narrow ? 'section' : 'title'} color="white" heading={1}>
             {exercise.title}
           </AppText>
-          <AppText variant={narrow ? 'label' : 'title'} color="sky">
+          <AppText variant="title" color="spring">
             {paused ? 'Paused' : describeBeat(beat, exercise)}
           </AppText>
         </View>
-        <AppText color="white" className="min-h-[2.75rem] pt-1">
-          {paused ? 'Tap the timer to carry on.' : guidance(beat, exercise)}
+        <AppText variant={narrow ? 'body' : 'lead'} color="white" className="pt-1">
+          {paused ? 'Tap the timer to go on.' : guidance(beat, exercise)}
         </AppText>
       </View>
     </GradientPanel>

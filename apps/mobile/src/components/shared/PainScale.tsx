@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Card, IconButton } from '@/components/ui';
+import { AppText, Card, IconButton, useAnnouncement } from '@/components/ui';
 import { PALETTE } from '@/constants/tokens';
 import { describePain, WORST_PAIN } from './painWords';
 
@@ -26,6 +26,7 @@ const KEY_STEPS: Record<string, number> = {
 export function PainScale({ value, onChange }: PainScaleProps): ReactElement {
   const { name, feeling, color } = describePain(value);
   const spoken = value === null ? 'No answer yet' : `${value} out of ${WORST_PAIN}`;
+  useAnnouncement(value !== null && `${spoken}. ${name}`);
   const move = (step: number): void => onChange(Math.min(WORST_PAIN, Math.max(0, (value ?? 0) + step)));
   // In a browser the slider has no keyboard support of its own, and takes its sizes from other props.
   const inBrowser = {

@@ -1,5 +1,5 @@
 import { outlineOfDay, PLAN_DAYS } from '@back-and-neck/domain';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Moon from 'lucide-react-native/icons/moon';
 import Play from 'lucide-react-native/icons/play';
@@ -25,13 +25,18 @@ export function ActiveDay({ view, done }: { view: PlanView; done: boolean }): Re
   return (
     <>
       <TodayStats view={view} />
-      <DayCard view={view} dayNumber={dayNumber}>
+      <DayCard view={view} dayNumber={dayNumber} done={done}>
         {done ? (
-          <View className="flex-row items-center gap-2 bg-mint p-4">
-            <Glyph icon={CircleCheck} color="green" size={26} />
-            <AppText variant="title" color="green">
-              Done
-            </AppText>
+          <View className="flex-row items-center gap-3 bg-mint p-4">
+            <View className="h-12 w-12 items-center justify-center rounded-full bg-leaf">
+              <Glyph icon={Check} color="white" size={28} />
+            </View>
+            <View className="flex-1">
+              <AppText variant="title" color="green">
+                Done
+              </AppText>
+              <AppText>You made time to move today.</AppText>
+            </View>
           </View>
         ) : (
           <>

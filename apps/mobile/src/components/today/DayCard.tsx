@@ -10,6 +10,8 @@ interface DayCardProps {
   view: PlanView;
   dayNumber: number;
   preview?: boolean;
+  /** Leaves out what only helps to prepare. */
+  done?: boolean;
   children: ReactNode;
 }
 
@@ -17,6 +19,7 @@ export function DayCard({
   view: { content, plan },
   dayNumber,
   preview,
+  done,
   children,
 }: DayCardProps): ReactElement {
   const day = outlineOfDay(content, dayNumber);
@@ -44,7 +47,7 @@ export function DayCard({
       eyebrow={preview ? 'Preview' : weekName(content, week)}
       title={`Day ${dayNumber} of ${PLAN_DAYS}`}
       text={daySummary(day)}
-      extra={factChips}
+      extra={!done && factChips}
     >
       {children}
     </FeatureCard>

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 import { PALETTE } from '@/constants/tokens';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
@@ -20,6 +20,8 @@ interface ButtonProps {
   onPress: () => void;
   /** The name for screen readers, where the label alone is unclear. It should hold the label. */
   spokenLabel?: string;
+  /** A second, smaller line. */
+  detail?: string;
   variant?: keyof typeof LOOKS;
   icon?: LucideIcon;
   large?: boolean;
@@ -33,6 +35,7 @@ export function Button({
   label,
   onPress,
   spokenLabel,
+  detail,
   variant = 'primary',
   icon,
   large,
@@ -45,6 +48,7 @@ export function Button({
     <Pressable
       role="button"
       aria-label={spokenLabel ?? label}
+      accessibilityHint={detail}
       aria-busy={busy}
       disabled={disabled}
       onPress={busy ? undefined : () => onPress()}
@@ -56,9 +60,16 @@ export function Button({
       ) : (
         icon && <Glyph icon={icon} color={color} />
       )}
-      <AppText variant={large ? 'section' : 'label'} color={color} className="relative shrink text-center">
-        {label}
-      </AppText>
+      <View className="shrink">
+        <AppText variant={large ? 'section' : 'label'} color={color} className="text-center">
+          {label}
+        </AppText>
+        {!!detail && (
+          <AppText variant="small" color={color} className="text-center">
+            {detail}
+          </AppText>
+        )}
+      </View>
     </Pressable>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable } from 'react-native';
+import { choiceKeys } from './choiceKeys';
 
 interface CheckableProps {
   role: 'radio' | 'checkbox' | 'switch';
@@ -7,6 +8,8 @@ interface CheckableProps {
   hint?: string;
   checked: boolean;
   disabled?: boolean;
+  /** Choosing it leaves the screen, so arrow keys pass over it without choosing. */
+  movesOn?: boolean;
   onPress: () => void;
   className: string;
   children: ReactNode;
@@ -17,18 +20,11 @@ export function Checkable({
   label,
   hint,
   checked,
+  movesOn,
   onPress,
   className,
   ...rest
 }: CheckableProps): ReactElement {
-  // In a browser, only buttons answer the space bar by themselves.
-  const keyboard = {
-    onKeyDown: (event: KeyboardEvent): void => {
-      if (event.key !== ' ' || event.repeat) return;
-      event.preventDefault();
-      onPress();
-    },
-  };
   return (
     <Pressable
       aria-label={label}
@@ -36,7 +32,7 @@ export function Checkable({
       accessibilityHint={hint}
       onPress={() => onPress()}
       className={`active:opacity-75 ${className}`}
-      {...(keyboard as object)}
+      {...choiceKeys(onPress, !movesOn)}
       {...rest}
     />
   );

@@ -11,6 +11,7 @@ interface ChoiceProps {
   detail?: string;
   leading?: ReactNode;
   checked: boolean;
+  movesOn?: boolean;
   onPress: () => void;
 }
 

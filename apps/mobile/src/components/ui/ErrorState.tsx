@@ -2,6 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from './EmptyState';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ErrorStateProps {
   title?: string;
@@ -10,8 +11,9 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ title = 'That didn’t load', text, onRetry }: ErrorStateProps): ReactElement {
+  useAnnouncement(`${title}. ${text}`);
   return (
-    <View aria-live="polite">
+    <View role="status" aria-live="polite">
       <EmptyState
         icon={CloudAlert}
         tone="warning"

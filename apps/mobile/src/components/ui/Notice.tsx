@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 import { TONES, type Tone } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   tone?: Tone;
@@ -18,6 +19,7 @@ interface NoticeProps {
 
 export function Notice({ tone = 'info', icon, title, text, alert, children }: NoticeProps): ReactElement {
   const { fill, border, color } = TONES[tone];
+  useAnnouncement(alert && [title, text].filter(Boolean).join('. '));
   return (
     <View className={`gap-3 rounded-md border p-3 ${fill} ${border}`}>
       <View

@@ -2,11 +2,14 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
+import { FocusedHeading } from './FocusedHeading';
 import { ScrollArea } from './ScrollArea';
 
 interface ScreenProps {
   /** Shown in the white header, between `leading` and `trailing`. */
   title?: string;
+  /** For a screen that opens over another, whose focused button is now gone. */
+  takesFocus?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** A GradientHeader in place of the white one. It scrolls, so that large text leaves room for the rest. */
@@ -23,6 +26,7 @@ interface ScreenProps {
 
 export function Screen({
   title,
+  takesFocus,
   leading,
   trailing,
   hero,
@@ -34,15 +38,16 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const [heroScrolled, setHeroScrolled] = useState(false);
+  const Title = takesFocus ? FocusedHeading : AppText;
   return (
     <View role="main" className={`flex-1 ${white ? 'bg-white' : 'bg-page'}`}>
       {!hero && <View style={{ height: top }} className="bg-white" />}
       {!!title && (
         <View className="min-h-14 flex-row items-center gap-2 border-b border-line/60 bg-white px-gutter">
           {leading}
-          <AppText variant="title" heading={1} className="flex-1">
+          <Title variant="title" heading={1} className="flex-1">
             {title}
-          </AppText>
+          </Title>
           {trailing}
         </View>
       )}

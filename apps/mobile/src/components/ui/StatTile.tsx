@@ -12,7 +12,7 @@ interface StatTileProps {
 /** Set several in a `flex-row flex-wrap gap-2` view. */
 export function StatTile({ value, label, tone = 'plain' }: StatTileProps): ReactElement {
   return (
-    <View accessible className={`grow basis-[5.5rem] rounded-md px-3 py-2.5 ${TONES[tone].fill}`}>
+    <View accessible className={`grow basis-[4rem] rounded-md px-3 py-2.5 ${TONES[tone].fill}`}>
       <AppText variant="title">{value}</AppText>
       <AppText variant="caption" color="muted">
         {label}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { PALETTE } from '@/constants/tokens';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -9,11 +10,13 @@ interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({ label, error, ...input }: TextFieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <AppText variant="row">{label}</AppText>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={2}
         placeholderTextColor={PALETTE.muted}
         className={`min-h-12 rounded-button border bg-white px-3 text-[1rem] text-ink ${error ? 'border-red' : 'border-outline'}`}
         {...input}

@@ -1,0 +1,83 @@
+import { outlineOfDay, PLAN_DAYS, WEEK_DAYS, type Exercise, type PlanContent } from '@back-and-neck/domain';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { ExerciseThumbnail } from '@/components/clips/ExerciseThumbnail';
+import { planName } from '@/components/plan/planWords';
+import { Deferred } from '@/components/shared/Deferred';
+import { AppText, FocusedHeading, GradientHeader, IconButton } from '@/components/ui';
+import type { PlanView } from '@/lib/query/useCurrentPlan';
+
+/** Weeks wrap in pairs, so that large text gives two rows of two. */
+const WEEK_PAIRS = [
+  [1, 2],
+  [3, 4],
+];
+const PAIR_WIDTH = 136;
+
+/** A different movement for each week, from the later part of its first session, past the warm-up. */
+function weekPictures(content: PlanContent): (Exercise | undefined)[] {
+  const shown: (Exercise | undefined)[] = [];
+  for (const week of WEEK_PAIRS.flat()) {
+    const { exercises } = outlineOfDay(content, (week - 1) * WEEK_DAYS + 1);
+    shown.push(exercises.slice(Math.floor(exercises.length / 3)).find((one) => !shown.includes(one)));
+  }
+  return shown;
+}
+
+function WeekTiles({ content }: { content: PlanContent }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const pictureWidth = width < 380 ? 64 : 80;
+  const pictures = weekPictures(content);
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {WEEK_PAIRS.map((pair) => (
+        <View
+          key={pair[0]}
+          style={{ flexBasis: PAIR_WIDTH * fontScale }}
+          className="min-w-[8.5rem] grow flex-row gap-1.5"
+        >
+          {pair.map((week) => {
+            const exercise = pictures[week - 1];
+            return (
+              <View key={week} accessible className="flex-1 items-center rounded-md bg-page py-2">
+                <View style={{ height: (pictureWidth * 3) / 4 }}>
+                  <Deferred>
+                    {exercise && <ExerciseThumbnail exercise={exercise} width={pictureWidth} />}
+                  </Deferred>
+                </View>
+                <AppText variant="caption" color="muted" className="mt-1">
+                  Week {week}
+                </AppText>
+                <AppText variant="caption" className="text-center">
+                  {content.weeks[week - 1]?.name}
+                </AppText>
+              </View>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The member's own plan at a glance. */
+export function PlanHero({ view, onClose }: { view?: PlanView | null; onClose: () => void }): ReactElement {
+  return (
+    <GradientHeader>
+      <View>
+        <View className="-mr-2 -mt-2 flex-row items-center">
+          <AppText variant="eyebrow" color="sky" className="flex-1">
+            {PLAN_DAYS} days, at home
+          </AppText>
+          <IconButton label="Close" icon={X} color="white" onPress={onClose} />
+        </View>
+        <FocusedHeading variant="display" color="white">
+          {view?.plan.startDate ? 'Keep moving' : 'Your plan is ready'}
+        </FocusedHeading>
+        {view && <AppText color="white">{planName(view.plan)}</AppText>}
+      </View>
+      {view && <WeekTiles content={view.content} />}
+    </GradientHeader>
+  );
+}

@@ -1,0 +1,22 @@
+import Feather from 'lucide-react-native/icons/feather';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Glyph } from '@/components/ui';
+import { useSession } from './useSession';
+
+/** In the clip's corner, where the member is looking after "It hurts". */
+export function EasierBadge(): ReactElement {
+  const eased = useSession(({ notice, showingMistake }) => notice?.kind === 'eased' && !showingMistake);
+  return (
+    <View role="status" aria-live="polite" className="absolute left-gutter top-2">
+      {eased && (
+        <View className="flex-row items-center gap-1.5 rounded-full bg-leaf px-3 py-1">
+          <Glyph icon={Feather} color="white" size={16} />
+          <AppText variant="row" color="white">
+            Easier version
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
