@@ -1,5 +1,8 @@
+import { waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
-import { clipAddress, fillClipCache, useSavedClips } from './clipCache';
+import { Image } from 'expo-image';
+import { endSignIn } from '@/lib/auth/account';
+import { clipAddress, discardClip, fillClipCache, useSavedClips } from './clipCache';
 import { listClipFiles } from './clipFiles';
 
 jest.mock('./addresses', () => ({ signedClipUrl: async (key: string) => `https://server.test/${key}` }));
@@ -55,4 +58,19 @@ test('after the system empties the cache, no clip is claimed to be there', async
   new Directory(Paths.cache, 'clips-v1').delete();
   await fillClipCache(['a.mp4'], [], running);
   expect(useSavedClips.getState().saved.size).toBe(0);
+});
+
+test('a clip that would not play no longer counts as saved', async () => {
+  await fillClipCache(['a.mp4', 'b.mp4'], ['a.mp4', 'b.mp4'], running);
+  discardClip('a.mp4');
+  await waitFor(() => expect([...useSavedClips.getState().saved]).toEqual(['b.mp4']));
+  expect(await listClipFiles()).toEqual(['b.mp4']);
+});
+
+test('signing out removes the clips and the thumbnails', async () => {
+  const clearThumbnails = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  await fillClipCache(['a.mp4'], ['a.mp4'], running);
+  await endSignIn('welcome');
+  await waitFor(async () => expect(await listClipFiles()).toEqual([]));
+  expect(clearThumbnails).toHaveBeenCalled();
 });

@@ -1,20 +1,16 @@
 import { create } from 'zustand';
 import { onSignOut } from '@/lib/auth/account';
+import { takeTurns } from '@/lib/turns';
 import { signedClipUrl } from './addresses';
 import { downloadClipFile, listClipFiles, openClipFile, removeClipFile } from './clipFiles';
+import { forgetThumbnails } from './forgetThumbnails';
 
 const DOWNLOADS_AT_ONCE = 3;
 
 export const useSavedClips = create<{ saved: ReadonlySet<string> }>(() => ({ saved: new Set() }));
 
-let lastTask: Promise<unknown> = Promise.resolve();
-
 /** Filling and emptying take turns, so that neither pulls a file from under the other. */
-function inTurn(task: () => Promise<void>): Promise<void> {
-  const turn = lastTask.then(task);
-  lastTask = turn.catch(() => undefined);
-  return turn;
-}
+const inTurn = takeTurns();
 
 async function keepOnly(keys: readonly string[]): Promise<void> {
   const names = await listClipFiles();
@@ -53,8 +49,11 @@ export async function clipAddress(videoKey: string): Promise<string> {
 
 /** For a clip that would not play, so that the next fill fetches it again. */
 export function discardClip(videoKey: string): void {
-  inTurn(() => removeClipFile(videoKey)).catch(() => undefined);
+  inTurn(async () => keepOnly((await listClipFiles()).filter((name) => name !== videoKey))).catch(
+    () => undefined,
+  );
 }
 
-// Which clips a phone holds says where its owner hurts.
+// Which clips and thumbnails a phone holds says where its owner hurts.
 onSignOut(() => void inTurn(() => keepOnly([])).catch(() => undefined));
+onSignOut(forgetThumbnails);

@@ -1,0 +1,5 @@
+import { Image } from 'expo-image';
+
+export function forgetThumbnails(): Promise<boolean> {
+  return Image.clearDiskCache();
+}

@@ -1,0 +1,4 @@
+/** The service worker fills this cache. */
+export function forgetThumbnails(): Promise<boolean> {
+  return caches.delete('thumbnails');
+}
