@@ -1,12 +1,16 @@
+import { NO_ENTITLEMENT } from '@back-and-neck/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { refreshProgram } from '@/lib/query/programCache';
 import { pushService } from '@/lib/services/push/pushService';
 import { usePlayer } from '@/lib/stores/player';
-import { FIRST_LAUNCH_MS, launch } from './launch';
+import { saveLog } from '@/lib/sync/sessionLogs';
+import { someAnswers, someLog } from '../../../packages/domain/test/builders';
+import { FIRST_LAUNCH_MS, launch, NEWCOMER } from './launch';
 import { fakeNotificationCentre } from './notifications';
 import { press } from './press';
-import { programWith } from './server';
+import { answerCalls, MEMBER, programWith } from './server';
 
 let centre: ReturnType<typeof fakeNotificationCentre>;
 beforeEach(() => void (centre = fakeNotificationCentre()));
@@ -54,4 +58,66 @@ it('asks for the rating of a session that began hours after the app was opened',
   await screen.findByText(/ended early/);
   act(() => router.back());
   await screen.findByText('Day 4 has no rating yet.');
+});
+
+it('lets a member with no plan subscribe for a consultation, and promises them no plan', async () => {
+  const { entitlement, latestIntake } = programWith({}, someAnswers({ intensity: 9 }));
+  const stopped = { ...latestIntake!, outcome: 'stopped' as const };
+  await launch(programWith({ plans: [], latestIntake: stopped, entitlement: NO_ENTITLEMENT }), {
+    'GET /consultations': () => ({ data: { bookings: [], physios: [] } }),
+    'GET /entitlements/offer': () => ({ data: { products: ['annual'], withTrial: true } }),
+    'POST /entitlements/record': () => ({ data: entitlement }),
+  });
+  await press('Consult', 'tab');
+  await press('See plans');
+  await screen.findByRole('button', { name: 'Start free trial' });
+  expect(screen.queryByText('Your plan is ready')).toBeNull();
+  await press('Start free trial');
+  await screen.findByRole('tab', { name: 'Today' });
+});
+
+it('keeps the empty state of Progress after a session that was left at once', async () => {
+  await launch(programWith({ logs: [someLog({ finishedAt: null, painAfter: null })] }));
+  await press('Progress', 'tab');
+  await screen.findByText('Finish your first session to see progress.');
+});
+
+it('shows a newcomer their account id, and lets them delete the account without answering', async () => {
+  await launch(NEWCOMER, { 'DELETE /account': () => ({ status: 204 }) });
+  await press('Account');
+  expect(screen.getByText(MEMBER.userId)).toBeOnTheScreen();
+  await press('Delete account');
+  await press('Delete everything');
+  await screen.findByRole('checkbox', { name: 'I understand' });
+});
+
+it('warns before signing out that a session which found no room would be lost', async () => {
+  await launch(programWith());
+  await press('Profile', 'tab');
+  jest
+    .mocked(AsyncStorage.setItem)
+    .mockRejectedValueOnce(new Error('Full'))
+    .mockRejectedValueOnce(new Error('Full'));
+  await act(() => saveLog(someLog()));
+  await press('Sign out');
+  expect(screen.getByText(/signing out loses/)).toBeOnTheScreen();
+});
+
+it('locks Start at the moment when access ends, with no connection', async () => {
+  const program = programWith();
+  program.entitlement.expiresAt = new Date('2027-03-04T09:05:00').toISOString();
+  await launch(program);
+  await screen.findByRole('button', { name: 'Start' });
+  answerCalls({});
+  await act(() => jest.advanceTimersByTimeAsync(5 * 60_000));
+  await screen.findByRole('button', { name: 'Unlock your plan' });
+  expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
+});
+
+it('says from day 26 that catching up ends with the plan', async () => {
+  const program = programWith();
+  program.plans[0]!.startDate = '2027-02-07';
+  await launch(program);
+  await screen.findByText('Day 26 of 28');
+  await screen.findByText(/Catching up ends with the plan/);
 });

@@ -29,3 +29,4 @@ export * from './plan/weeks';
 export * from './player';
 export * from './sessions/log';
 export * from './sessions/metrics';
+export * from './words';

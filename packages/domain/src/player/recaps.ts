@@ -1,6 +1,7 @@
 import { PLAN_WEEKS, WEEK_DAYS } from '../plan/weeks';
 import type { SessionLog } from '../sessions/log';
-import { weeklyFigures, type WeekFigures } from '../sessions/metrics';
+import { minutesMoved, weeklyFigures, type WeekFigures } from '../sessions/metrics';
+import { counted, painTenths, writtenPain } from '../words';
 
 export type PainTrend = 'lower' | 'same' | 'higher' | 'unknown';
 
@@ -13,29 +14,25 @@ export interface Recap {
 /** Ratings wobble by a point from day to day, so a smaller change is not called one. */
 const NOTICEABLE_TENTHS = 10;
 
-const tenths = (pain: number): number => Math.round(pain * 10);
-const shown = (pain: number): string => (tenths(pain) / 10).toFixed(1);
-
 function painTrend(earlier: number | null, later: number | null): PainTrend {
   if (earlier === null || later === null) return 'unknown';
-  const gap = tenths(later) - tenths(earlier);
+  const gap = painTenths(later) - painTenths(earlier);
   if (Math.abs(gap) < NOTICEABLE_TENTHS) return 'same';
   return gap < 0 ? 'lower' : 'higher';
 }
 
 function comparePain(earlier: WeekFigures | undefined, later: WeekFigures | undefined): [PainTrend, string] {
   if (later?.averagePain == null) return ['unknown', `Week ${later?.week} has no pain rating to go by.`];
-  const average = `Your average pain in week ${later.week} was ${shown(later.averagePain)}`;
+  const average = `Your average pain in week ${later.week} was ${writtenPain(later.averagePain)}`;
   if (earlier?.averagePain == null) return ['unknown', `${average}.`];
   const trend = painTrend(earlier.averagePain, later.averagePain);
   const relation = trend === 'same' ? 'about the same as' : `${trend} than`;
-  return [trend, `${average}, ${relation} ${shown(earlier.averagePain)} in week ${earlier.week}.`];
+  return [trend, `${average}, ${relation} ${writtenPain(earlier.averagePain)} in week ${earlier.week}.`];
 }
 
 /** One line on a finished session, such as "10 minutes · pain 4 out of 10 · 1 exercise eased". */
 export function sessionSummary(log: SessionLog): string {
-  const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
-  const minutes = Math.round(log.activeSeconds / 60);
+  const minutes = minutesMoved([log]);
   const eased = log.swappedExerciseIds.length;
   const skipped = log.painEvents.filter(({ replacementId }) => replacementId === null).length;
   return [

@@ -31,6 +31,10 @@ export function weeklyFigures(planId: string, logs: readonly SessionLog[]): Week
   });
 }
 
+export function minutesMoved(logs: readonly SessionLog[]): number {
+  return Math.round(logs.reduce((sum, log) => sum + log.activeSeconds, 0) / 60);
+}
+
 /** Why the member should hear "see a doctor", going by the latest ratings across all their plans. */
 export function doctorAdviceReason(logs: readonly SessionLog[]): 'high_twice' | 'severe' | null {
   const [latest = 0, previous = 0] = painRatings(logs).reverse();

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { press } from '@test/press';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderOnPhone } from '@test/render';
 import { answerCalls } from '@test/server';
 import { completeSignIn, useAccountStore } from '@/lib/auth/account';
@@ -10,7 +11,6 @@ import { AccountCard } from './AccountCard';
 
 const OWN_KEY = userKey('a', 'unsent');
 const OTHERS_KEY = userKey('b', 'unsent');
-const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function expectWelcomeWith(keys: string[]) {
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual(keys));
@@ -27,15 +27,15 @@ beforeEach(async () => {
 });
 
 test('signing out warns of unsent sessions, and keeps them', async () => {
-  press('Sign out');
+  await press('Sign out');
   expect(screen.getByText('2 sessions are not sent yet')).toBeTruthy();
   expect(useAccountStore.getState().phase).toBe('signedIn');
-  press('Sign out anyway');
+  await press('Sign out anyway');
   await expectWelcomeWith([OWN_KEY, OTHERS_KEY]);
 });
 
 test("a deletion that is retried after a lost reply still clears the phone, and only of this member's data", async () => {
-  press('Delete account');
-  press('Delete everything');
+  await press('Delete account');
+  await press('Delete everything');
   await expectWelcomeWith([OTHERS_KEY]);
 });

@@ -1,3 +1,4 @@
+import { counted } from '@back-and-neck/domain';
 import IdCard from 'lucide-react-native/icons/id-card';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
@@ -6,12 +7,18 @@ import { AppText, Card, ConfirmSheet, Divider, ListRow } from '@/components/ui';
 import { useUserId } from '@/lib/auth/account';
 import { signOut } from '@/lib/auth/signOut';
 import { useUnsent } from '@/lib/stores/unsent';
+import { useQueueTrouble } from '@/lib/sync/sessionLogs';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 /** The account's id, Sign out and Delete account, for members and physiotherapists alike. */
 export function AccountCard(): ReactElement {
   const userId = useUserId();
-  const unsent = useUnsent(({ logs }) => logs.length);
+  const unsaved = useQueueTrouble((trouble) => trouble.unsaved);
+  // A session that found no room may have an earlier copy waiting, so the two are not added.
+  const unsent = Math.max(
+    unsaved,
+    useUnsent(({ logs }) => logs.length),
+  );
   const [sheet, setSheet] = useState<'signOut' | 'delete'>();
   const close = (): void => setSheet(undefined);
   // Everything was sent while the warning was open.
@@ -30,8 +37,12 @@ export function AccountCard(): ReactElement {
       <ListRow icon={Trash} tone="danger" title="Delete account" onPress={() => setSheet('delete')} />
       <ConfirmSheet
         visible={sheet === 'signOut'}
-        title={unsent === 1 ? '1 session is not sent yet' : `${unsent} sessions are not sent yet`}
-        text="What is unsent stays on this device, and is sent when you sign in here again."
+        title={`${counted(unsent, 'session')} ${unsent === 1 ? 'is' : 'are'} not sent yet`}
+        text={
+          unsaved > 0
+            ? 'Your phone’s storage is full, so signing out loses what could not be saved. Free some space or go online first.'
+            : 'What is unsent stays on this device, and is sent when you sign in here again.'
+        }
         confirmLabel="Sign out anyway"
         cancelLabel="Stay signed in"
         onConfirm={signOut}

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { press } from '@test/press';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Linking, NativeModules } from 'react-native';
 import { ENTRY_ROUTE, entryAs } from '@test/consult';
@@ -18,9 +19,6 @@ jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn(), requestMicrophonePermissionsAsync: jest.fn() },
   CameraView: () => null,
 }));
-
-const press = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 function openCall({ camera = true, microphone = true, webRtc = true }) {
   jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue({ granted: camera } as never);

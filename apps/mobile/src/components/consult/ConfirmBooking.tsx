@@ -7,7 +7,7 @@ import {
 } from '@back-and-neck/domain';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactElement } from 'react';
-import { dateAndTime } from '@/components/shared/bookings/words';
+import { dateAndTime } from '@/components/shared/dateWords';
 import { AppText, ConfirmSheet, Notice, TextField, toast } from '@/components/ui';
 import { ApiProblem, messageOf } from '@/lib/api/problem';
 import { useBookSlot } from '@/lib/query/useConsultations';

@@ -1,4 +1,5 @@
 import type { Consultations } from '@back-and-neck/domain';
+import { press } from '@test/press';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 import { onTheDay, ROOM_ID, someBooking } from '@test/consult';
@@ -10,7 +11,6 @@ import { ConsultScreen } from './ConsultScreen';
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
 const slot = { id: ROOM_ID, startsAt: onTheDay('17:00').toISOString() };
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 let list: Consultations;
 
 beforeEach(() => {

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DayPicker } from '@/components/shared/bookings/DayPicker';
 import { TimeGrid } from '@/components/shared/bookings/TimeGrid';
-import { clockTime, dateAndTime } from '@/components/shared/bookings/words';
+import { clockTime, dateAndTime } from '@/components/shared/dateWords';
 import { AppText, Button, Card, IconTile } from '@/components/ui';
 
 interface PhysioCardProps {

@@ -22,7 +22,7 @@ export function SignInScreen(): ReactElement {
         <Notice
           icon={CircleAlert}
           title="Please sign in again"
-          text="Your sign-in has ended. Everything you did is still on this phone."
+          text="Your sign-in has ended. Nothing that you did is lost."
         />
       )}
       <Point icon={KeyRound} title="No password, no e-mail" text="Use the account that you already have." />

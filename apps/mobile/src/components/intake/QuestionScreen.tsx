@@ -1,7 +1,7 @@
 import { INTAKE_STEPS, isAnswered } from '@back-and-neck/domain';
-import LogOut from 'lucide-react-native/icons/log-out';
+import User from 'lucide-react-native/icons/user';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   AppText,
@@ -14,11 +14,11 @@ import {
   Screen,
 } from '@/components/ui';
 import { messageOf } from '@/lib/api/problem';
-import { signOut } from '@/lib/auth/signOut';
 import { useIntakeDelivery, willRetry } from '@/lib/intake/delivery';
 import { useIntakeDraft } from '@/lib/intake/draft';
 import { stepBack, stepForward } from '@/lib/intake/steps';
 import { useProgram } from '@/lib/query/useProgram';
+import { NewcomerAccount } from './NewcomerAccount';
 import { QUESTIONS } from './questions';
 
 const WAITING_NOTICE = {
@@ -35,6 +35,8 @@ export function QuestionScreen({ onLeave }: { onLeave: () => void }): ReactEleme
   const position = INTAKE_STEPS.indexOf(step) + 1;
   const progress = `Step ${position} of ${INTAKE_STEPS.length}`;
   const submitted = stage !== 'asking';
+  const [showsAccount, setShowsAccount] = useState(false);
+  if (showsAccount) return <NewcomerAccount onBack={() => setShowsAccount(false)} />;
 
   const hero = (
     <GradientHeader>
@@ -44,7 +46,7 @@ export function QuestionScreen({ onLeave }: { onLeave: () => void }): ReactEleme
         </AppText>
         {!isNewcomer && <IconButton label="Close" icon={X} color="white" onPress={onLeave} />}
         {isNewcomer && position === 1 && (
-          <IconButton label="Sign out" icon={LogOut} color="white" onPress={signOut} />
+          <IconButton label="Account" icon={User} color="white" onPress={() => setShowsAccount(true)} />
         )}
       </View>
       <ProgressBar label={progress} value={position} max={INTAKE_STEPS.length} onNavy />

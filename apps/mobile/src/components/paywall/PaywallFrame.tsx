@@ -1,13 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { returnToToday } from '@/components/shared/exits';
 import { Screen } from '@/components/ui';
 import { useCurrentPlan } from '@/lib/query/useCurrentPlan';
 import { PlanHero } from './PlanHero';
 import { PlanReasons } from './PlanReasons';
-
-export function leaveForToday(): void {
-  router.dismissTo('/');
-}
 
 /** The top of the Paywall: the member's plan, with no offer yet. */
 export function PaywallFrame({
@@ -19,7 +15,7 @@ export function PaywallFrame({
 }): ReactElement {
   const view = useCurrentPlan().data;
   return (
-    <Screen hero={<PlanHero view={view} onClose={leaveForToday} />} footer={footer}>
+    <Screen hero={<PlanHero view={view} onClose={returnToToday} />} footer={footer}>
       {view && <PlanReasons plan={view.plan} />}
       {children}
     </Screen>

@@ -2,12 +2,14 @@ import { TRIAL_DAYS, type StoreProduct } from '@back-and-neck/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { ReviewLine } from '@/components/plan/ReviewLine';
+import { returnToToday } from '@/components/shared/exits';
 import { AppText, Button } from '@/components/ui';
 import { useCurrentPlan } from '@/lib/query/useCurrentPlan';
+import { useAccess } from '@/lib/subscription/useAccess';
 import { useOffer, usePurchase } from '@/lib/subscription/usePurchase';
 import { NoPaymentNote } from './NoPaymentNote';
 import { OfferFallback } from './OfferFallback';
-import { leaveForToday, PaywallFrame } from './PaywallFrame';
+import { PaywallFrame } from './PaywallFrame';
 import { PlanChoices } from './PlanChoices';
 import { PurchaseFailure } from './PurchaseFailure';
 import { priceLine, RENEWAL_TERMS } from './productWords';
@@ -20,9 +22,10 @@ export function PaywallScreen(): ReactElement {
   const chosen = offer?.products.find(({ product }) => product === picked) ?? offer?.products[0];
 
   const view = useCurrentPlan().data;
-  const unlocked = view?.unlocked;
+  // A member who was told to see a doctor has no plan, and may subscribe for a consultation.
+  const unlocked = useAccess();
   useEffect(() => {
-    if (unlocked) leaveForToday();
+    if (unlocked) returnToToday();
   }, [unlocked]);
 
   const footer = (failure || chosen) && (

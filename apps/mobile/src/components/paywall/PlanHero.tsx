@@ -61,6 +61,12 @@ function WeekTiles({ content }: { content: PlanContent }): ReactElement {
   );
 }
 
+function headline(view: PlanView | null | undefined): string {
+  // After a stop there is no plan to start, and a subscription opens only consultations.
+  if (view === null || view?.hold) return 'Talk to a physiotherapist';
+  return view?.plan.startDate ? 'Keep moving' : 'Your plan is ready';
+}
+
 /** The member's own plan at a glance. */
 export function PlanHero({ view, onClose }: { view?: PlanView | null; onClose: () => void }): ReactElement {
   return (
@@ -73,7 +79,7 @@ export function PlanHero({ view, onClose }: { view?: PlanView | null; onClose: (
           <IconButton label="Close" icon={X} color="white" onPress={onClose} />
         </View>
         <FocusedHeading variant="display" color="white">
-          {view?.plan.startDate ? 'Keep moving' : 'Your plan is ready'}
+          {headline(view)}
         </FocusedHeading>
         {view && <AppText color="white">{planName(view.plan)}</AppText>}
       </View>

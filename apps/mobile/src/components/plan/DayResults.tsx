@@ -1,4 +1,4 @@
-import { hurtCounts, painRatings } from '@back-and-neck/domain';
+import { hurtCounts, minutesMoved, painRatings } from '@back-and-neck/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, StatTile } from '@/components/ui';
@@ -8,7 +8,7 @@ import type { PlanView } from '@/lib/query/useCurrentPlan';
 export function DayResults({ view, dayNumber }: { view: PlanView; dayNumber: number }): ReactElement | null {
   const logs = view.program.logs.filter((log) => log.planId === view.plan.id && log.dayNumber === dayNumber);
   if (logs.length === 0) return null;
-  const minutes = Math.round(logs.reduce((sum, log) => sum + log.activeSeconds, 0) / 60);
+  const minutes = minutesMoved(logs);
   const ratings = painRatings(logs);
   const hurt = [...hurtCounts(logs).keys()].flatMap((id) => view.content.exercises[id]?.title ?? []);
   return (

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ExerciseList } from '@/components/exercise/ExerciseList';
 import { useStartSession } from '@/components/session/useStartSession';
+import { writtenDate } from '@/components/shared/dateWords';
 import { AppText, Button, Notice, Sheet, Tag } from '@/components/ui';
 import type { PlanView } from '@/lib/query/useCurrentPlan';
 import { DAY_LOOKS } from './dayLooks';
 import { dayNote } from './dayNote';
 import { DayResults } from './DayResults';
-import { daySummary, writtenDate } from './planWords';
+import { daySummary } from './planWords';
 
 interface DaySheetProps {
   view: PlanView;
@@ -43,7 +44,7 @@ export function DaySheet({ view, dayNumber, onClose }: DaySheetProps): ReactElem
           <Tag label={label} icon={icon} tone={tone} />
           {startDate && (
             <AppText variant="small" color="muted">
-              {writtenDate(dateOfDay(startDate, dayNumber), 'long')}
+              {writtenDate(dateOfDay(startDate, dayNumber), 'weekday')}
             </AppText>
           )}
         </View>

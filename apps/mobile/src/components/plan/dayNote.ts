@@ -1,6 +1,6 @@
 import { dateOfDay, PLAN_DAYS } from '@back-and-neck/domain';
+import { writtenDate } from '@/components/shared/dateWords';
 import type { PlanView } from '@/lib/query/useCurrentPlan';
-import { writtenDate } from './planWords';
 
 export const REST_ADVICE = 'You have done two sessions today. That is plenty, so rest until tomorrow.';
 export const CATCH_UP_ENDS = `Catching up ends with the plan, when Day ${PLAN_DAYS} is done or over.`;
@@ -13,7 +13,7 @@ export function dayNote({ plan, standing, unlocked, hold }: PlanView, dayNumber:
   if (hold) return 'Your plan is on hold until you have seen a doctor.';
   if (!unlocked || !plan.startDate) return 'This day opens with a subscription.';
   if (status === 'locked')
-    return `This day opens on ${writtenDate(dateOfDay(plan.startDate, dayNumber), 'long')}.`;
+    return `This day opens on ${writtenDate(dateOfDay(plan.startDate, dayNumber), 'weekday')}.`;
   if (!standing.startableDays.includes(dayNumber))
     return `Days build on each other, so this one opens after Day ${standing.catchUpDay}.`;
   if (standing.restAdvised) return REST_ADVICE;

@@ -1,18 +1,12 @@
 import {
   dateOfDay,
   LOCATION_LABELS,
-  noonOn,
   PLAN_DAYS,
   type DayOutline,
-  type LocalDate,
   type MemberPlan,
   type PlanContent,
 } from '@back-and-neck/domain';
-import { format } from 'date-fns/format';
-
-export function writtenDate(date: LocalDate, weekday?: 'long'): string {
-  return format(noonOn(date), weekday ? 'EEEE d MMMM' : 'd MMMM');
-}
+import { writtenDate } from '@/components/shared/dateWords';
 
 export function planName({ answers }: MemberPlan): string {
   return `${LOCATION_LABELS[answers.location]} · ${answers.minutesPref} minutes a day`;

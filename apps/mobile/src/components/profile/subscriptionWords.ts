@@ -1,10 +1,10 @@
 import { statusAt, type Entitlement } from '@back-and-neck/domain';
-import { format } from 'date-fns/format';
 import { PRODUCT_WORDS } from '@/components/paywall/productWords';
+import { dateOfMoment } from '@/components/shared/dateWords';
 
 export function subscriptionWords(entitlement: Entitlement, now: Date): { title: string; detail: string } {
   const { product, expiresAt, cohortEarly, willRenew } = entitlement;
-  const date = expiresAt && format(expiresAt, 'd MMMM yyyy');
+  const date = expiresAt && dateOfMoment(expiresAt, 'year');
   const title = product
     ? `${PRODUCT_WORDS[product].name} plan${cohortEarly ? ', early price' : ''}`
     : 'Granted access';

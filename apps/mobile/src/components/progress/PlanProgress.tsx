@@ -1,4 +1,10 @@
-import { weeklyFigures, type MemberPlan, type SessionLog } from '@back-and-neck/domain';
+import {
+  minutesMoved,
+  weeklyFigures,
+  writtenPain,
+  type MemberPlan,
+  type SessionLog,
+} from '@back-and-neck/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, StatTile } from '@/components/ui';
@@ -13,8 +19,7 @@ export function PlanProgress({ plan, logs }: PlanProgressProps): ReactElement {
   const weeks = weeklyFigures(plan.id, logs);
   const latestRated = weeks.filter(({ averagePain }) => averagePain !== null).at(-1);
   const daysDone = weeks.reduce((sum, week) => sum + week.daysDone, 0);
-  const seconds = logs.reduce((sum, log) => sum + (log.planId === plan.id ? log.activeSeconds : 0), 0);
-  const minutes = Math.round(seconds / 60);
+  const minutes = minutesMoved(logs.filter((log) => log.planId === plan.id));
 
   return (
     <>
@@ -25,7 +30,7 @@ export function PlanProgress({ plan, logs }: PlanProgressProps): ReactElement {
           </AppText>
           {latestRated ? (
             <AppText variant="display">
-              {latestRated.averagePain?.toFixed(1)}{' '}
+              {writtenPain(latestRated.averagePain)}{' '}
               <AppText color="muted" className="font-normal">
                 out of 10
               </AppText>

@@ -1,25 +1,26 @@
-import { LOCATION_LABELS, noonOn, type MemberPlan, type Program } from '@back-and-neck/domain';
-import { format } from 'date-fns/format';
+import { LOCATION_LABELS, type MemberPlan, type Program } from '@back-and-neck/domain';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { Deferred } from '@/components/shared/Deferred';
 import { QueryFallback } from '@/components/shared/QueryFallback';
+import { writtenDate } from '@/components/shared/dateWords';
 import { AppText, EmptyState, Screen } from '@/components/ui';
 import { useProgram } from '@/lib/query/useProgram';
 import { PlanProgress } from './PlanProgress';
 
 function earlierPlanTitle({ answers, startDate }: MemberPlan): string {
-  const date = startDate && format(noonOn(startDate), 'd MMMM y');
+  const date = startDate && writtenDate(startDate, 'year');
   return `Earlier plan: ${LOCATION_LABELS[answers.location].toLowerCase()}${date ? `, from ${date}` : ''}`;
 }
 
 function AllPlans({ program: { plans, logs } }: { program: Program }): ReactElement {
   const [current, ...earlier] = plans;
-  const hasLogs = (plan: MemberPlan): boolean => logs.some((log) => log.planId === plan.id);
+  const hasResults = (plan: MemberPlan): boolean =>
+    logs.some((log) => log.planId === plan.id && (log.finishedAt !== null || log.painAfter !== null));
   return (
     <>
-      {current && hasLogs(current) ? (
+      {current && hasResults(current) ? (
         <PlanProgress plan={current} logs={logs} />
       ) : (
         <EmptyState
@@ -29,7 +30,7 @@ function AllPlans({ program: { plans, logs } }: { program: Program }): ReactElem
           action={{ label: 'Go to Today', onPress: () => router.navigate('/') }}
         />
       )}
-      {earlier.filter(hasLogs).map((plan) => (
+      {earlier.filter(hasResults).map((plan) => (
         <Deferred key={plan.id}>
           <AppText variant="section" heading={2} className="mt-3">
             {earlierPlanTitle(plan)}

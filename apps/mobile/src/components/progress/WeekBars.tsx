@@ -1,4 +1,4 @@
-import { WEEK_DAYS, type WeekFigures } from '@back-and-neck/domain';
+import { WEEK_DAYS, writtenPain, type WeekFigures } from '@back-and-neck/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui';
@@ -26,7 +26,7 @@ function Bar({ figures, highlighted }: { figures: WeekFigures; highlighted: bool
           color={averagePain === null ? 'muted' : 'ink'}
           className={averagePain === null ? '' : 'bg-white px-1'}
         >
-          {averagePain?.toFixed(1) ?? '–'}
+          {writtenPain(averagePain)}
         </AppText>
         {averagePain !== null && (
           <View

@@ -6,9 +6,9 @@ import {
   type IntakeRecord,
   type StopReason,
 } from '@back-and-neck/domain';
-import { format } from 'date-fns/format';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { dateOfMoment } from '@/components/shared/dateWords';
 import { Notice } from '@/components/ui';
 import { SummaryLine, SummaryPart } from './SummaryPart';
 
@@ -24,7 +24,7 @@ export function IntakeSummary({ intake: { answers, createdAt } }: { intake: Inta
   const { location, intensity, duration, triggers, minutesPref } = answers;
   const stop = stopAdviceFor(answers);
   return (
-    <SummaryPart title={`Intake · ${format(createdAt, 'd MMM yyyy')}`}>
+    <SummaryPart title={`Intake · ${dateOfMoment(createdAt, 'year')}`}>
       {stop && (
         <Notice
           tone="danger"

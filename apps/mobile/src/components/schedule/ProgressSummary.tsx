@@ -1,4 +1,4 @@
-import { PLAN_DAYS, WEEK_DAYS, type MemberSummary } from '@back-and-neck/domain';
+import { PLAN_DAYS, WEEK_DAYS, writtenPain, type MemberSummary } from '@back-and-neck/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui';
@@ -20,7 +20,7 @@ export function ProgressSummary({
             <AppText variant="caption" color="muted">
               Week {week}
             </AppText>
-            <AppText variant="section">{averagePain?.toFixed(1) ?? '–'}</AppText>
+            <AppText variant="section">{writtenPain(averagePain)}</AppText>
             <AppText variant="caption" color="muted">
               {daysDone}/{WEEK_DAYS} done
             </AppText>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { clockTime } from '@/components/shared/bookings/words';
+import { clockTime } from '@/components/shared/dateWords';
 import { AppText, Checkable, toast } from '@/components/ui';
 import { messageOf } from '@/lib/api/problem';
 import { useToggleSlot } from '@/lib/query/useAgenda';

@@ -1,8 +1,8 @@
 import { exerciseIn, suggestsHelp } from '@back-and-neck/domain';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactElement } from 'react';
+import { goToConsult } from '@/components/shared/exits';
 import { Button, Notice } from '@/components/ui';
-import { goToConsult } from './exits';
 import { useSession } from './useSession';
 
 /** What to do after a skip or a third "It hurts". It never waits for a touch, and `quietly` it is not announced. */

@@ -1,3 +1,4 @@
+import { counted } from '@back-and-neck/domain';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
@@ -7,15 +8,13 @@ import { useUnsent } from '@/lib/stores/unsent';
 import { discardSetAsideLogs, retrySetAsideLogs, sendLogsNow, useQueueTrouble } from '@/lib/sync/sessionLogs';
 import { FullDiskNotice } from './FullDiskNotice';
 
-const countSessions = (count: number): string => (count === 1 ? '1 session' : `${count} sessions`);
-
 function SetAsideNotice({ count }: { count: number }): ReactElement {
   const [confirming, setConfirming] = useState(false);
   return (
     <Notice
       tone="warning"
       icon={TriangleAlert}
-      title={`${countSessions(count)} could not be sent`}
+      title={`${counted(count, 'session')} could not be sent`}
       text="Set aside on this phone, and not counted in your progress. Other sessions are sent as usual."
       alert
     >
@@ -23,7 +22,7 @@ function SetAsideNotice({ count }: { count: number }): ReactElement {
       <Button label="Discard" variant="quiet" onPress={() => setConfirming(true)} />
       <ConfirmSheet
         visible={confirming}
-        title={`Discard ${countSessions(count)}?`}
+        title={`Discard ${counted(count, 'session')}?`}
         text="This cannot be undone. The rest of your history stays."
         confirmLabel="Discard for good"
         destructive
@@ -50,7 +49,7 @@ export function QueueNotices(): ReactElement {
         <View role="status" className="flex-row items-center justify-center gap-2">
           <Glyph icon={CloudUpload} color="muted" size={16} />
           <AppText variant="small" color="muted" className="shrink">
-            {`${countSessions(waiting)} saved on this phone, waiting to sync`}
+            {`${counted(waiting, 'session')} saved on this phone, waiting to sync`}
           </AppText>
         </View>
       )}

@@ -1,6 +1,7 @@
 import type { SessionLog } from '@back-and-neck/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { press } from '@test/press';
+import { act, screen } from '@testing-library/react-native';
 import { renderOnPhone } from '@test/render';
 import { answerCalls, MEMBER, planContentFor, programWith } from '@test/server';
 import { completeSignIn, endSignIn } from '@/lib/auth/account';
@@ -22,10 +23,6 @@ async function showWith(logs: SessionLog[]) {
   });
   await completeSignIn(MEMBER);
   renderOnPhone(<SessionNotices />);
-}
-
-async function press(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 beforeEach(() => AsyncStorage.clear());

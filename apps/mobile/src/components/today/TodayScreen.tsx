@@ -2,11 +2,11 @@ import { todayMode } from '@back-and-neck/domain';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OfflineReadyLine } from '@/components/clips/OfflineReadyLine';
-import { writtenDate } from '@/components/plan/planWords';
 import { ReviewLine } from '@/components/plan/ReviewLine';
 import { SessionNotices } from '@/components/session/SessionNotices';
 import { Deferred } from '@/components/shared/Deferred';
 import { QueryFallback } from '@/components/shared/QueryFallback';
+import { writtenDate } from '@/components/shared/dateWords';
 import { AppText, Screen } from '@/components/ui';
 import { useClock } from '@/lib/hooks/clock';
 import { holdOf, useCurrentPlan, type PlanView } from '@/lib/query/useCurrentPlan';
@@ -56,7 +56,7 @@ export function TodayScreen(): ReactElement {
       page={page}
       trailing={
         <AppText variant="small" color="muted" className="max-w-[50%] text-right">
-          {writtenDate(today, 'long')}
+          {writtenDate(today, 'weekday')}
         </AppText>
       }
     >

@@ -1,10 +1,9 @@
-import { hasAccess } from '@back-and-neck/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useUserId } from '@/lib/auth/account';
-import { useClock } from '@/lib/hooks/clock';
 import { useProgram } from '@/lib/query/useProgram';
 import { billingService } from '@/lib/services/billing/billingService';
 import { recordPurchase } from './recordPurchase';
+import { useAccess } from './useAccess';
 
 /** The phone's clock may reach the renewal a little before the store's or the server's. */
 const RENEWAL_RETRY_MS = 30_000;
@@ -13,13 +12,12 @@ const RENEWAL_RETRY_MS = 30_000;
 export function useStatusReports(): void {
   const userId = useUserId();
   const entitlement = useProgram().data?.entitlement;
-  const { now } = useClock();
-  const isLocked = !!entitlement && !hasAccess(entitlement, now);
+  const isLocked = !useAccess();
   useQuery({
     queryKey: ['store-status', userId, isLocked],
     enabled: !!entitlement,
     staleTime: 0,
-    refetchInterval: isLocked && entitlement.willRenew && RENEWAL_RETRY_MS,
+    refetchInterval: isLocked && entitlement?.willRenew && RENEWAL_RETRY_MS,
     queryFn: async () => {
       const report = await billingService.getStatus();
       return report && recordPurchase(userId, report);

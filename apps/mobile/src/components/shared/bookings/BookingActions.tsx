@@ -14,7 +14,7 @@ import { AppText, Button, ConfirmSheet, toast } from '@/components/ui';
 import { messageOf } from '@/lib/api/problem';
 import { useOnline } from '@/lib/network/connection';
 import { useBookingAction } from '@/lib/query/useConsultations';
-import { clockTime, dateAndTime } from './words';
+import { clockTime, dateAndTime } from '../dateWords';
 
 const AFTER_CANCELLING: Record<AccountRole, string> = {
   member: 'The time goes back on offer to others.',

@@ -10,7 +10,8 @@ import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Tag, type Tone } from '@/components/ui';
-import { clockTime, longDate, otherName } from './words';
+import { clockTime, dateOfMoment } from '../dateWords';
+import { otherName } from './words';
 
 const STANDINGS: Record<Exclude<BookingStatus, 'cancelled'> | CancelReason, [string, Tone]> = {
   booked: ['Booked', 'info'],
@@ -48,7 +49,8 @@ export function BookingHeading({ booking, viewer, now }: BookingHeadingProps): R
           {otherName(booking, viewer)}
         </AppText>
         <AppText variant="small" color="muted">
-          {longDate(booking.startsAt)} at <AppText variant="row">{clockTime(booking.startsAt)}</AppText>
+          {dateOfMoment(booking.startsAt, 'weekday')} at{' '}
+          <AppText variant="row">{clockTime(booking.startsAt)}</AppText>
         </AppText>
         <Tag label={label} tone={tone} />
       </View>

@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Checkable, IconButton } from '@/components/ui';
-import { longDate } from './words';
+import { writtenDate } from '../dateWords';
 
 const DAYS_A_PAGE = 5;
 
@@ -26,7 +26,7 @@ export function DayPicker({ dates, value, onChange }: DayPickerProps): ReactElem
     <View className="gap-2">
       <View className="flex-row items-center">
         <AppText variant="row" aria-live="polite" className="flex-1">
-          {longDate(noonOn(value))}
+          {writtenDate(value, 'weekday')}
         </AppText>
         {dates.length > DAYS_A_PAGE &&
           arrows.map(({ to, ...arrow }) => (
@@ -44,7 +44,7 @@ export function DayPicker({ dates, value, onChange }: DayPickerProps): ReactElem
           <Checkable
             key={date}
             role="radio"
-            label={longDate(noonOn(date))}
+            label={writtenDate(date, 'weekday')}
             checked={date === value}
             onPress={() => onChange(date)}
             className={`max-w-[4.5rem] grow basis-[2.75rem] items-center rounded-md py-2 ${date === value ? 'bg-navy' : 'bg-page'}`}
