@@ -2,6 +2,7 @@ import { countDone, PLAN_DAYS } from '@back-and-neck/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Deferred } from '@/components/shared/Deferred';
 import { AppText, Card, Glyph, ProgressBar, Tag, TONES } from '@/components/ui';
 import type { PlanView } from '@/lib/query/useCurrentPlan';
 import { DAY_LOOKS } from './dayLooks';
@@ -56,8 +57,10 @@ export function PlanGrid({ view, children }: { view: PlanView; children: ReactNo
         ListFooterComponent={
           <View className="gap-4 p-gutter">
             <GridLegend />
-            {children}
-            <ReviewLine review={view.content.review} />
+            <Deferred>
+              {children}
+              <ReviewLine review={view.content.review} />
+            </Deferred>
           </View>
         }
       />
