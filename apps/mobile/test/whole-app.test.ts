@@ -2,7 +2,9 @@ import { NO_ENTITLEMENT } from '@back-and-neck/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { useConnection } from '@/lib/network/connection';
 import { refreshProgram } from '@/lib/query/programCache';
+import { billingService } from '@/lib/services/billing/billingService';
 import { pushService } from '@/lib/services/push/pushService';
 import { usePlayer } from '@/lib/stores/player';
 import { saveLog } from '@/lib/sync/sessionLogs';
@@ -112,6 +114,23 @@ it('locks Start at the moment when access ends, with no connection', async () =>
   await act(() => jest.advanceTimersByTimeAsync(5 * 60_000));
   await screen.findByRole('button', { name: 'Unlock your plan' });
   expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
+});
+
+it('tells a subscriber who is offline at the renewal to go online, and opens Start once they do', async () => {
+  const program = programWith();
+  const renewed = { ...program.entitlement, status: 'active', willRenew: true };
+  Object.assign(program.entitlement, { expiresAt: '2027-03-03T09:00:00.000Z', willRenew: true });
+  jest
+    .spyOn(billingService, 'getStatus')
+    .mockResolvedValue({ purchaseId: 'one', product: 'annual', status: 'active', paidPeriods: 1 });
+  const record = jest.fn().mockReturnValue('no reply');
+  useConnection.setState({ online: false });
+  await launch(program, { 'POST /entitlements/record': record });
+  await screen.findByText(/Go online for a moment/);
+
+  record.mockImplementation(() => ({ data: Object.assign(program.entitlement, renewed) }));
+  act(() => useConnection.setState({ online: true }));
+  await screen.findByRole('button', { name: 'Start' });
 });
 
 it('says from day 26 that catching up ends with the plan', async () => {

@@ -15,3 +15,9 @@ it.each([
     nextDay,
   ]);
 });
+
+it('advises a doctor on the date of a 9, though the session began the evening before', () => {
+  const finishedAt = new Date('2027-03-06T00:08:00').toISOString();
+  const logs = [someLog({ painAfter: 9, localDate: '2027-03-05', finishedAt })];
+  expect([doctorAdviceOn('2027-03-06', logs), doctorAdviceOn('2027-03-07', logs)]).toEqual(['severe', null]);
+});

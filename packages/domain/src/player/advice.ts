@@ -1,4 +1,4 @@
-import type { LocalDate } from '../calendar';
+import { localDateOf, type LocalDate } from '../calendar';
 import { oldestFirst, type SessionLog } from '../sessions/log';
 import { doctorAdviceReason } from '../sessions/metrics';
 
@@ -11,5 +11,7 @@ export function doctorAdviceOn(
   const lastRated = oldestFirst(logs)
     .filter(({ painAfter }) => painAfter !== null)
     .at(-1);
-  return reason === 'severe' && lastRated?.localDate !== today ? null : reason;
+  // A session can end on a later date than it began: past midnight, or after Resume.
+  const endedOn = lastRated?.finishedAt && localDateOf(new Date(lastRated.finishedAt));
+  return reason === 'severe' && lastRated?.localDate !== today && endedOn !== today ? null : reason;
 }

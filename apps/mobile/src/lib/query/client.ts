@@ -24,6 +24,10 @@ export const queryClient = new QueryClient({
   },
 });
 
-onlineManager.setEventListener((setOnline) => useConnection.subscribe(({ online }) => setOnline(online)));
+onlineManager.setEventListener((setOnline) => {
+  // It stops listening while no screen is mounted, so it may have missed a change.
+  setOnline(useConnection.getState().online);
+  return useConnection.subscribe(({ online }) => setOnline(online));
+});
 focusManager.setEventListener((notifyFocus) => onForeground(() => notifyFocus()));
 onSignOut(() => queryClient.clear());
