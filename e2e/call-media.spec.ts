@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { openAppAs, type Account } from './support/accounts';
 import { expectAccessible } from './support/axe';
-import { button, consultationStartingNow, words } from './support/consult';
+import { button } from './support/buttons';
+import { consultationStartingNow, words } from './support/consult';
 import { allowDevices, devicesInUse, sampleIncoming, watchPeers } from './support/media';
 import { onlyOnLoopback } from './support/namespace';
 import { expect, test } from './support/test';

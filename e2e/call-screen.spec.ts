@@ -1,7 +1,8 @@
 import type { Consultations } from '@back-and-neck/domain';
 import { openAppAs } from './support/accounts';
 import { expectAccessible } from './support/axe';
-import { bookedConsultation, button, consultationStartingNow, MORNING, words } from './support/consult';
+import { button } from './support/buttons';
+import { bookedConsultation, consultationStartingNow, MORNING, words } from './support/consult';
 import { allowDevices, devicesInUse } from './support/media';
 import { expect, test } from './support/test';
 

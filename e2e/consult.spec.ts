@@ -1,15 +1,8 @@
 import type { PhysioAgenda } from '@back-and-neck/domain';
 import { memberWithPlan, openAppAs } from './support/accounts';
 import { expectAccessible } from './support/axe';
-import {
-  bookedConsultation,
-  button,
-  MORNING,
-  newPhysio,
-  offerSlot,
-  PHYSIO_NAME,
-  words,
-} from './support/consult';
+import { button } from './support/buttons';
+import { bookedConsultation, MORNING, newPhysio, offerSlot, PHYSIO_NAME, words } from './support/consult';
 import { expect, test } from './support/test';
 
 const BOOK_IN_BERLIN = 'Book Tuesday 16 March, 17:00';

@@ -1,6 +1,7 @@
 import { memberWithPlan, openAppAs } from './support/accounts';
 import { expectAccessible } from './support/axe';
-import { openTab, press } from './support/intake';
+import { press } from './support/buttons';
+import { openTab } from './support/intake';
 import { expect, test } from './support/test';
 
 test('a screen that keeps crashing shows a way back to Today', async ({ page, server }) => {

@@ -1,7 +1,9 @@
 import type { PlanContent } from '@back-and-neck/domain';
 import { memberWithPlan, openAppAs } from './support/accounts';
+import { expectAccessible } from './support/axe';
+import { press } from './support/buttons';
 import { expectDay, finishDays, startButton } from './support/days';
-import { answerIntake, answerScreening, beginRetake, openTab, press } from './support/intake';
+import { answerIntake, answerScreening, beginRetake, openTab } from './support/intake';
 import { LONGER_THAN_A_SESSION_MS, rate } from './support/session';
 import { expect, test } from './support/test';
 
@@ -92,6 +94,7 @@ test('a retake starts a new plan today, and the old one stays readable', async (
   await openTab(page, 'Plan');
   await page.getByRole('button', { name: /^Lower back · 10 minutes/ }).click();
   await expect(page.getByRole('button', { name: 'Day 2, done' })).toBeVisible();
+  await expectAccessible(page);
 
   await beginRetake(page);
   await expect(page.getByText('Step 1 of 6')).toBeVisible();
@@ -111,6 +114,7 @@ test('a stopped retake holds the plan before the server knows, until an intake p
   await answerScreening(page, { flags: [1] });
   await press(page, 'Exit');
   await expect(page.getByRole('heading', { name: 'Your plan is on hold' })).toBeVisible();
+  await expectAccessible(page);
 
   await page.reload();
   await expect(page.getByText('See a doctor promptly')).toBeVisible();

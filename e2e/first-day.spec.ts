@@ -1,7 +1,8 @@
 import { signInByApi } from './support/accounts';
 import { openPaywall } from './support/billing';
+import { press } from './support/buttons';
 import { expectDay, startButton } from './support/days';
-import { answerIntake, press } from './support/intake';
+import { answerIntake } from './support/intake';
 import { enterPlayer, LONGER_THAN_A_SESSION_MS, rate } from './support/session';
 import { signInFromWelcome } from './support/sign-in';
 import { expect, test } from './support/test';

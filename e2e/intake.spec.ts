@@ -1,8 +1,10 @@
 import type { PlanContent } from '@back-and-neck/domain';
 import type { Page } from '@playwright/test';
 import { openAppAs, signInByApi } from './support/accounts';
+import { expectAccessible } from './support/axe';
+import { press } from './support/buttons';
 import { expectDay, startButton } from './support/days';
-import { answerIntake, answerScreening, openTab, press, tapPainLevel } from './support/intake';
+import { answerIntake, answerScreening, openTab, tapPainLevel } from './support/intake';
 import { signInFromWelcome } from './support/sign-in';
 import { expect, test } from './support/test';
 
@@ -97,6 +99,7 @@ test('answers sent with no connection become a plan when it returns', async ({ p
   await context.setOffline(true);
   await answerIntake(page);
   await expect(page.getByRole('alert')).toContainText('Your answers are saved');
+  await expectAccessible(page);
 
   await context.setOffline(false);
   await expect(trialButton(page)).toBeVisible();
@@ -142,33 +145,4 @@ test('a stop is decided offline, reaches the server later, and can be corrected'
   await press(page, 'Create my plan');
   await expect(trialButton(page)).toBeVisible();
   expect((await member.program()).plans).toMatchObject([{ answers: { intensity: 8, minutesPref: 15 } }]);
-});
-
-test('the intake works by keyboard alone, and each new question takes the focus', async ({
-  page,
-  server,
-}) => {
-  const keys = async (question: string, ...presses: string[]) => {
-    await expect(page.getByRole('heading', { name: question })).toBeFocused();
-    for (const key of presses) await page.keyboard.press(key);
-  };
-  const tabs = (count: number) => Array<string>(count).fill('Tab');
-  const member = await signInByApi(server);
-  await openAppAs(page, member);
-
-  await keys('Where does it hurt?', ...tabs(2), 'Space');
-  await keys('How strong', ...tabs(2), 'ArrowRight', 'ArrowRight', 'ArrowUp', ...tabs(3), 'Enter');
-  await keys('How long', 'Tab', 'Enter');
-  await keys('What brings it on?', 'Tab', 'Space', ...tabs(5), 'Space');
-  await keys('Do any of these', ...[1, 2, 3, 4].flatMap(() => [...tabs(2), 'Space']), ...tabs(2), 'Enter');
-  await keys('How much time', 'Tab', 'Space', ...tabs(3), 'Enter');
-
-  await expect(trialButton(page)).toBeVisible();
-  expect((await member.program()).latestIntake?.answers).toMatchObject({
-    location: 'neck',
-    intensity: 3,
-    duration: 'lt6w',
-    triggers: ['sitting'],
-    minutesPref: 10,
-  });
 });

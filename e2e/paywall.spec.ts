@@ -1,14 +1,13 @@
-import type { Page } from '@playwright/test';
 import { signInByApi } from './support/accounts';
 import { expectAccessible } from './support/axe';
 import { openPaywall, setBillingFault, startFreeTrial } from './support/billing';
+import { button, press } from './support/buttons';
 import { startButton } from './support/days';
-import { openTab, press } from './support/intake';
+import { openTab } from './support/intake';
 import type { TestServer } from './support/server';
 import { expect, test } from './support/test';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function takeSeats(server: TestServer, count: number, prefix = 'early') {
   for (let seat = 0; seat < count; seat += 1) {

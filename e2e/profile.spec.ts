@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 import { memberWithPlan, openAppAs } from './support/accounts';
 import { expectAccessible } from './support/axe';
 import { openPaywall, startFreeTrial } from './support/billing';
+import { press } from './support/buttons';
 import { finishDays } from './support/days';
-import { openTab, press } from './support/intake';
+import { openTab } from './support/intake';
 import { signInFromWelcome } from './support/sign-in';
 import { expect, test } from './support/test';
 

@@ -3,15 +3,8 @@ import type { PhysioAgenda, PlanContent } from '@back-and-neck/domain';
 import { someLog } from '../packages/domain/test/builders';
 import { openAppAs } from './support/accounts';
 import { expectAccessible } from './support/axe';
-import {
-  bookedConsultation,
-  button,
-  MEMBER_NAME,
-  MORNING,
-  newPhysio,
-  SLOT_START,
-  words,
-} from './support/consult';
+import { button } from './support/buttons';
+import { bookedConsultation, MEMBER_NAME, MORNING, newPhysio, SLOT_START, words } from './support/consult';
 import { signInFromWelcome } from './support/sign-in';
 import { expect, test } from './support/test';
 

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/axe';
-import { press } from './support/intake';
+import { button, press } from './support/buttons';
 import {
-  button,
   choosePain,
   heading,
   LONGER_THAN_A_SESSION_MS,

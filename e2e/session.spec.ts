@@ -1,7 +1,7 @@
 import { totalSeconds } from '@back-and-neck/domain';
-import { openTab, press } from './support/intake';
+import { button, press } from './support/buttons';
+import { openTab } from './support/intake';
 import {
-  button,
   expectPlaying,
   heading,
   LONGER_THAN_A_SESSION_MS,

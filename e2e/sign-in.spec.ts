@@ -29,6 +29,7 @@ test('a cancelled sign-in says so, and a returning member who tries again reache
   await expectAccessible(popup);
   await popup.close();
   await expect(page.getByRole('alert')).toBeVisible();
+  await expectAccessible(page);
 
   await signInAs(page, 'Back Again');
   await expect(page.getByText('Day 1 of 28')).toBeVisible();
@@ -41,4 +42,5 @@ test('a revoked token returns the member to Sign in', async ({ page, server }) =
   await member.call('DELETE', '/auth/session');
   await page.reload();
   await expect(page.getByRole('button', { name: /^Sign in/ })).toBeVisible();
+  await expectAccessible(page);
 });

@@ -1,8 +1,9 @@
 import { memberWithPlan, openAppAs } from './support/accounts';
 import { expectAccessible } from './support/axe';
+import { button, press } from './support/buttons';
 import { expectDay } from './support/days';
-import { answerIntake, openTab, press } from './support/intake';
-import { button, heading, LONGER_THAN_A_SESSION_MS, rate } from './support/session';
+import { answerIntake, openTab } from './support/intake';
+import { heading, LONGER_THAN_A_SESSION_MS, rate } from './support/session';
 import { expect, test } from './support/test';
 
 const MISSED = [4, 11, 12, 20];

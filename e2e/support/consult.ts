@@ -8,11 +8,13 @@ export const SLOT_START = '2027-03-16T16:00:00.000Z';
 export const PHYSIO_NAME = 'Test Physio';
 export const MEMBER_NAME = 'Test Member';
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const words = (page: Page, text: string) => page.getByText(text, { exact: true });
 
-export async function newPhysio(server: Pick<TestServer, 'origin' | 'admin'>): Promise<Account> {
-  await server.admin('make-physio', (await signInByApi(server, 'physio')).userId, PHYSIO_NAME);
+export async function newPhysio(
+  server: Pick<TestServer, 'origin' | 'admin'>,
+  name = PHYSIO_NAME,
+): Promise<Account> {
+  await server.admin('make-physio', (await signInByApi(server, 'physio')).userId, name);
   return signInByApi(server, 'physio');
 }
 

@@ -5,7 +5,12 @@ import { someLog } from '../../packages/domain/test/builders';
 import type { Account } from './accounts';
 
 /** Records finished sessions through the API, each on its own day unless `onDate` says otherwise. */
-export async function finishDays(member: Account, dayNumbers: number[], onDate?: string): Promise<void> {
+export async function finishDays(
+  member: Account,
+  dayNumbers: number[],
+  onDate?: string,
+  painAfter = 4,
+): Promise<void> {
   const plan = (await member.program()).plans[0]!;
   for (const dayNumber of dayNumbers) {
     const localDate = onDate ?? dateOfDay(plan.startDate!, dayNumber);
@@ -16,7 +21,7 @@ export async function finishDays(member: Account, dayNumbers: number[], onDate?:
       localDate,
       startedAt: `${localDate}T08:00:00.000Z`,
       finishedAt: `${localDate}T08:10:00.000Z`,
-      painAfter: 4,
+      painAfter,
     });
     await member.call('PUT', `/session-logs/${log.id}`, log);
   }

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { press } from './buttons';
 
 interface Choices {
   location: string;
@@ -19,7 +20,6 @@ const USUAL: Choices = {
   minutes: 10,
 };
 
-export const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 /** One tap on the slider's track. */

@@ -1,12 +1,11 @@
 import { outlineOfDay, type PlanContent } from '@back-and-neck/domain';
 import { expect, type Page } from '@playwright/test';
 import { memberWithPlan, openAppAs, type Account } from './accounts';
-import { press } from './intake';
+import { button, press } from './buttons';
 import type { TestServer } from './server';
 
 export const LONGER_THAN_A_SESSION_MS = 16 * 60_000;
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 export async function planContentOf(member: Account): Promise<PlanContent> {
