@@ -50,7 +50,7 @@ export function TimerPanel(): ReactElement {
           <AppText variant={narrow ? 'section' : 'title'} color="white" heading={1}>
             {exercise.title}
           </AppText>
-          <AppText variant="title" color="spring">
+          <AppText variant={narrow ? 'section' : 'title'} color={narrow ? 'sky' : 'spring'}>
             {paused ? 'Paused' : describeBeat(beat, exercise)}
           </AppText>
         </View>
