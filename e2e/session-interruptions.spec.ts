@@ -8,6 +8,7 @@ import {
   openDayOne,
   pressAgain,
   rate,
+  doubleTap,
   enterPlayer,
 } from './support/session';
 import { signInAs } from './support/sign-in';
@@ -22,7 +23,7 @@ test('a reload, a back swipe and "Finish later" all resume at the same exercise'
 }) => {
   const { exercises, logs } = await openDayOne(page, server);
   await enterPlayer(page);
-  await button(page, 'Next').dblclick();
+  await doubleTap(page, 'Next');
   await press(page, 'Mute spoken cues');
   const finishLater = () => press(page, 'Leave session').then(() => press(page, 'Finish later'));
 

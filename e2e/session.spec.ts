@@ -8,6 +8,7 @@ import {
   openDayOne,
   pressAgain,
   rate,
+  doubleTap,
   enterPlayer,
 } from './support/session';
 import { expect, test } from './support/test';
@@ -21,7 +22,7 @@ test('acceptance check 4: "It hurts" swaps the exercise', async ({ page, server 
   for (let skipped = 0; skipped < index; skipped += 1) await pressAgain(page, 'Next');
   await expectPlaying(page, exercise.videoKey);
 
-  await button(page, 'It hurts').dblclick();
+  await doubleTap(page, 'It hurts');
 
   await expect(heading(page, easier.title)).toBeVisible();
   await expectPlaying(page, easier.videoKey);

@@ -57,3 +57,10 @@ export async function expectPlaying(page: Page, videoKey: string) {
   const seen = await position();
   await expect.poll(position, { intervals: [50] }).not.toBe(seen);
 }
+
+/** Holds the clock, so that a slow machine cannot stretch the two taps into two presses. */
+export async function doubleTap(page: Page, name: string) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await button(page, name).dblclick();
+  await page.clock.resume();
+}

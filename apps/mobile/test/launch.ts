@@ -37,5 +37,7 @@ export async function launch(program: Program | null, routes: Parameters<typeof 
   useAccountStore.setState(useAccountStore.getInitialState());
   renderRouter('src/app');
   jest.setSystemTime(DAY_4);
+  // Lets the stored sign-in be read.
+  await act(() => jest.advanceTimersByTimeAsync(0));
   return calls;
 }
