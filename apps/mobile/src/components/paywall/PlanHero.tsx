@@ -74,7 +74,7 @@ export function PlanHero({ view, onClose }: { view?: PlanView | null; onClose: (
       <View>
         <View className="-mr-2 -mt-2 flex-row items-center">
           <AppText variant="eyebrow" color="sky" className="flex-1">
-            {PLAN_DAYS} days, at home
+            {view && !view.hold && `${PLAN_DAYS} days, at home`}
           </AppText>
           <IconButton label="Close" icon={X} color="white" onPress={onClose} />
         </View>
