@@ -1,7 +1,8 @@
-import type { Page, Route } from '@playwright/test';
+import type { BrowserContext, Page, Route } from '@playwright/test';
 import { memberWithPlan, openAppAs } from './support/accounts';
 import { expectAccessible } from './support/axe';
 import { press } from './support/buttons';
+import { newPhysio } from './support/consult';
 import { expectDay } from './support/days';
 import { openTab } from './support/intake';
 import { enterPlayer, LONGER_THAN_A_SESSION_MS, openDayOne, rate } from './support/session';
@@ -11,6 +12,24 @@ const TABS = ['Today', 'Plan', 'Progress', 'Consult', 'Profile'];
 const refuse = (route: Route) =>
   route.fulfill({ status: 400, json: { code: 'odd', message: 'Not just now.' } });
 
+/** Keeps the screens' reads waiting, until the returned function makes them fail. */
+async function holdReads(context: BrowserContext) {
+  let fail = () => {};
+  const failing = new Promise<void>((resolve) => (fail = resolve));
+  await context.route(/\/(program|consultations|agenda)$/, (route) => failing.then(() => refuse(route)));
+  return fail;
+}
+
+async function expectLoading(page: Page) {
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
+  await expectAccessible(page);
+}
+
+async function expectLoadFailure(page: Page) {
+  await expect(page.getByRole('status').getByText('That didn’t load').first()).toBeVisible();
+  await expectAccessible(page);
+}
+
 test.use({ serviceWorkers: 'block' });
 
 test('every tab is accessible while it loads and after it fails, and an unknown address leads to Today', async ({
@@ -18,25 +37,29 @@ test('every tab is accessible while it loads and after it fails, and an unknown 
   context,
   server,
 }) => {
-  let fail = () => {};
-  const failing = new Promise<void>((resolve) => (fail = resolve));
-  await context.route(/\/(program|consultations)$/, (route) => failing.then(() => refuse(route)));
+  const fail = await holdReads(context);
   await openAppAs(page, await memberWithPlan(server));
   for (const tab of TABS) {
     await openTab(page, tab);
-    await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
-    await expectAccessible(page);
+    await expectLoading(page);
   }
   fail();
   for (const tab of TABS) {
     await openTab(page, tab);
-    await expect(page.getByRole('status').getByText('That didn’t load').first()).toBeVisible();
-    await expectAccessible(page);
+    await expectLoadFailure(page);
   }
 
   await context.unrouteAll();
   await page.goto('/no/such/page');
   await expectDay(page, 1);
+});
+
+test('Schedule is accessible while it loads and after it fails', async ({ page, context, server }) => {
+  const fail = await holdReads(context);
+  await openAppAs(page, await newPhysio(server), '/schedule');
+  await expectLoading(page);
+  fail();
+  await expectLoadFailure(page);
 });
 
 test('an unsent session warns before sign-out, and a refused one can be discarded', async ({

@@ -36,7 +36,7 @@ function Bar({ figures, highlighted }: { figures: WeekFigures; highlighted: bool
           />
         )}
       </View>
-      <AppText variant="caption" color="muted" className="mt-2 text-center">
+      <AppText variant="caption" color="muted" className="mt-2 px-0.5 text-center">
         Week {week}
       </AppText>
       <AppText variant="row">
