@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { someLog } from '../../../../../packages/domain/test/builders';
 import { startTestServer, type TestServer, type TestUser } from '../../../test/harness';
 import { programOf, sendIntake } from '../../../test/program';
 import { reportPurchase } from '../../../test/purchases';
+import { allRows } from '../../../test/tables';
 
 let server: TestServer;
 beforeEach(async () => {
@@ -12,19 +12,10 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
-/** Every row of every table, found from the database's own catalog, as "table: row". */
-async function allRows(): Promise<string[]> {
-  const tables = await server.db.execute<{ name: string }>(
-    sql`select tablename as name from pg_tables where schemaname = 'public'`,
-  );
-  const found = [];
-  for (const { name } of tables.rows) {
-    const { rows } = await server.db.execute<{ digest: string }>(
-      sql`select md5(t::text) as digest from ${sql.identifier(name)} t`,
-    );
-    found.push(...rows.map(({ digest }) => `${name}: ${digest}`));
-  }
-  return found.sort();
+/** As "table: row". */
+async function everyRow(): Promise<string[]> {
+  const tables = Object.entries(await allRows(server.db));
+  return tables.flatMap(([name, rows]) => rows.map((row) => `${name}: ${row}`)).sort();
 }
 
 const tablesOf = (rows: string[]) => [...new Set(rows.map((row) => row.split(':')[0]))];
@@ -58,7 +49,7 @@ describe('deleting an account', () => {
     const other = await memberWithHistory(await openSlot(physio, '2027-03-16T16:00:00.000Z'));
     const slotId = await openSlot(physio, '2027-03-16T17:00:00.000Z');
     // The count of seats taken names nobody, and must outlive the account.
-    const namedRows = async () => (await allRows()).filter((row) => !row.startsWith('cohorts:'));
+    const namedRows = async () => (await everyRow()).filter((row) => !row.startsWith('cohorts:'));
     const before = await namedRows();
 
     const { member, upload } = await memberWithHistory(slotId);
@@ -113,7 +104,7 @@ describe('account settings', () => {
 
   it('give nobody a role, and refuse what they do not know', async () => {
     const member = await server.member();
-    const before = await allRows();
+    const before = await everyRow();
     for (const body of [
       { role: 'physio' },
       { reminderEnabled: true, role: 'physio' },
@@ -122,6 +113,6 @@ describe('account settings', () => {
     ]) {
       expect((await member.patch('/account', body)).statusCode).toBe(400);
     }
-    expect(await allRows()).toEqual(before);
+    expect(await everyRow()).toEqual(before);
   });
 });
