@@ -2,7 +2,7 @@ import { canReadMember, idParamsSchema, memberSummarySchema, summariseMember } f
 import { localDateIn } from '../../clock';
 import type { Routes } from '../../context';
 import { notFound } from '../../http/refusal';
-import { readPlanContent, readProgram } from '../program/queries';
+import { readProgramWithPlan } from '../program/queries';
 import { findBooking } from './queries';
 
 export const memberSummaryRoutes: Routes = async (app) => {
@@ -21,10 +21,12 @@ export const memberSummaryRoutes: Routes = async (app) => {
       const booking = await findBooking(app.db, caller, params);
       if (!booking || !canReadMember(booking, now)) throw notFound('This summary is no longer available.');
 
-      const program = await readProgram(app.db, booking.memberId);
-      const [plan] = program.plans;
-      const content = plan && (await readPlanContent(app.db, booking.memberId, plan.id));
-      return summariseMember(program, content?.exercises ?? {}, localDateIn(program.account.timezone, now));
+      const { program, planContent } = await readProgramWithPlan(app.db, booking.memberId);
+      return summariseMember(
+        program,
+        planContent?.exercises ?? {},
+        localDateIn(program.account.timezone, now),
+      );
     },
   );
 };

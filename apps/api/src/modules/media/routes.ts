@@ -4,7 +4,7 @@ import type { Routes } from '../../context';
 import type { Database } from '../../db/database';
 import { notFound, Refusal } from '../../http/refusal';
 import { readEntitlement } from '../entitlements/queries';
-import { readPlanContent, readProgram } from '../program/queries';
+import { readCurrentPlanContent } from '../program/queries';
 import { isLinkValid, signLink } from './links';
 import { mediaSize } from './queries';
 import { sendMedia } from './send';
@@ -13,8 +13,7 @@ const keyParams = (extension: string): z.ZodType<{ key: string }> =>
   z.object({ key: mediaKeySchema.endsWith(extension) });
 
 async function isInPreview(db: Database, userId: string, key: string): Promise<boolean> {
-  const [plan] = (await readProgram(db, userId)).plans;
-  const content = plan && (await readPlanContent(db, userId, plan.id));
+  const content = await readCurrentPlanContent(db, userId);
   return content ? clipKeysOfDays(content, [1]).includes(key) : false;
 }
 

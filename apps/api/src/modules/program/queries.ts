@@ -4,13 +4,13 @@ import {
   type IntakeRecord,
   type LocalDate,
   type PlanContent,
+  type Program,
 } from '@back-and-neck/domain';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { intakes, planDays, plans } from '../../db/schema/program';
 import { catalogOfVersion } from '../content/queries';
-
-export { readProgram } from './document-queries';
+import { readProgram } from './document-queries';
 
 interface NewPlan {
   userId: string;
@@ -68,11 +68,7 @@ export async function startWaitingPlan(db: Database, userId: string, today: Loca
     .where(and(currentPlanOf(userId), isNull(plans.startDate)));
 }
 
-export async function readPlanContent(
-  db: Database,
-  userId: string,
-  planId: string,
-): Promise<PlanContent | null> {
+async function readContentWhere(db: Database, onePlan: SQL | undefined): Promise<PlanContent | null> {
   const days = await db
     .select({
       id: plans.id,
@@ -83,7 +79,7 @@ export async function readPlanContent(
     .from(plans)
     .innerJoin(intakes, eq(intakes.id, plans.intakeId))
     .innerJoin(planDays, eq(planDays.planId, plans.id))
-    .where(and(eq(plans.userId, userId), eq(plans.id, planId)))
+    .where(onePlan)
     .orderBy(planDays.dayNumber);
   const [plan] = days;
   if (!plan) return null;
@@ -94,4 +90,22 @@ export async function readPlanContent(
     plan.answers,
     days.map((day) => day.exerciseIds),
   );
+}
+
+export function readPlanContent(db: Database, userId: string, planId: string): Promise<PlanContent | null> {
+  return readContentWhere(db, and(eq(plans.userId, userId), eq(plans.id, planId)));
+}
+
+export function readCurrentPlanContent(db: Database, userId: string): Promise<PlanContent | null> {
+  return readContentWhere(db, currentPlanOf(userId));
+}
+
+/** The content is read by the program's own plan id, so the two agree even during a retake. */
+export async function readProgramWithPlan(
+  db: Database,
+  userId: string,
+): Promise<{ program: Program; planContent: PlanContent | null }> {
+  const program = await readProgram(db, userId);
+  const [plan] = program.plans;
+  return { program, planContent: plan ? await readPlanContent(db, userId, plan.id) : null };
 }

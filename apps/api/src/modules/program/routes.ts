@@ -8,7 +8,7 @@ import {
 import type { Routes } from '../../context';
 import { notFound } from '../../http/refusal';
 import { prepareProgramJson } from './document-queries';
-import { readPlanContent, readProgram } from './queries';
+import { readPlanContent, readProgramWithPlan } from './queries';
 import { takeIntake } from './take-intake';
 
 export const programRoutes: Routes = async (app) => {
@@ -56,9 +56,7 @@ export const programRoutes: Routes = async (app) => {
     },
     async ({ caller, body }) => {
       await takeIntake(app.db, caller, body, app.clock());
-      const program = await readProgram(app.db, caller.id);
-      const [plan] = program.plans;
-      return { program, planContent: plan ? await readPlanContent(app.db, caller.id, plan.id) : null };
+      return readProgramWithPlan(app.db, caller.id);
     },
   );
 };
